@@ -1,0 +1,3 @@
+export const text = {
+  reviews: { copySuffix: ' copy' },
+};

@@ -1,0 +1,70 @@
+import { KIB } from '../constants/limits';
+import { HEADER_SIZE } from '../core/ser/header';
+import { getBytesPerPixel, getFrameOffset, getRowSize, getTrailerOffset } from '../core/ser/layout';
+import { getBase64ByteLength, sliceBase64 } from '../utils/binary';
+import { AppError } from '../utils/errors';
+import { createIndices } from '../utils/math';
+
+/** The most bytes one call reads. It bounds memory and the work between two event loop turns. */
+export const MAX_READ_SIZE = 720 * KIB;
+
+/** Reads exactly `length` bytes, or throws. */
+export async function readBase64Range(fileStore, path, position, length) {
+  let base64;
+  try {
+    base64 = await fileStore.readBase64(path, position, length);
+  } catch (error) {
+    throw (await fileStore.exists(path)) ? error : new AppError('sourceMissing', { path }, error);
+  }
+  const actualLength = getBase64ByteLength(base64);
+  if (actualLength !== length) {
+    throw new AppError('shortRead', { path, position, length, actualLength });
+  }
+  return base64;
+}
+
+export async function readBinaryHeader(fileStore, path) {
+  return atob(await readBase64Range(fileStore, path, 0, HEADER_SIZE));
+}
+
+export async function readBinaryTrailer(fileStore, source) {
+  const position = getTrailerOffset(source);
+  const length = source.sizeBytes - position;
+  return length === 0
+    ? ''
+    : atob(await readBase64Range(fileStore, source.localPath, position, length));
+}
+
+/**
+ * Returns rows of `region` in one frame, as binary strings of raw pixels.
+ * `rowOffsets` ascend and are relative to the region; `convertRow` maps each row as it is read.
+ */
+export async function readRegionRows(
+  fileStore,
+  source,
+  { frameIndex, region, rowOffsets = createIndices(region.h), convertRow = row => row },
+) {
+  const rowSize = getRowSize(source);
+  const bytesPerPixel = getBytesPerPixel(source);
+  const regionRowSize = region.w * bytesPerPixel;
+  const regionOffset =
+    getFrameOffset(source, frameIndex) + region.y * rowSize + region.x * bytesPerPixel;
+  const maxRowsPerRead = Math.floor(MAX_READ_SIZE / rowSize);
+
+  const rows = [];
+  while (rows.length < rowOffsets.length) {
+    const firstRow = rowOffsets[rows.length];
+    const lastRow = rowOffsets.findLast(offset => offset < firstRow + maxRowsPerRead);
+    const base64 = await readBase64Range(
+      fileStore,
+      source.localPath,
+      regionOffset + firstRow * rowSize,
+      (lastRow - firstRow) * rowSize + regionRowSize,
+    );
+    for (let index = rows.length; rowOffsets[index] <= lastRow; index++) {
+      const offset = (rowOffsets[index] - firstRow) * rowSize;
+      rows.push(convertRow(sliceBase64(base64, offset, regionRowSize)));
+    }
+  }
+  return rows;
+}

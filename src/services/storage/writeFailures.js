@@ -1,0 +1,34 @@
+import { MIB } from '../../constants/limits';
+import { AppError } from '../../utils/errors';
+
+/** Kept free for the library record and for the system's own writes. */
+const FREE_SPACE_MARGIN = 8 * MIB;
+
+export async function assertFreeSpace(fileStore, byteCount) {
+  const requiredBytes = byteCount + FREE_SPACE_MARGIN;
+  const freeBytes = await fileStore.getFreeBytes();
+  if (freeBytes < requiredBytes) {
+    throw new AppError('storageFull', { requiredBytes, freeBytes });
+  }
+}
+
+// JavaScript reports a failed allocation as a RangeError, and Android as an OutOfMemoryError.
+const isAllocationFailure = error =>
+  error instanceof RangeError || /out ?of ?memory|failed to allocate/i.test(error.message);
+
+/**
+ * Returns the AppError that explains `error`, raised while writing `byteCount` bytes. Call it before
+ * removing partial files: a full disk has no common error code, so the free space identifies it.
+ */
+export async function explainWriteFailure(fileStore, error, byteCount) {
+  if (error instanceof AppError) {
+    return error;
+  }
+  if (isAllocationFailure(error)) {
+    return new AppError('outOfMemory', {}, error);
+  }
+  const [freeSpace] = await Promise.allSettled([fileStore.getFreeBytes()]);
+  return freeSpace.value < FREE_SPACE_MARGIN
+    ? new AppError('storageFull', { requiredBytes: byteCount + FREE_SPACE_MARGIN }, error)
+    : new AppError('writeFailed', { reason: error.message }, error);
+}

@@ -1,4 +1,5 @@
 import uuid from 'react-native-uuid';
+import { EXPORT_FILES } from '../constants/exportFiles';
 import { MAX_NOTES_LENGTH } from '../constants/limits';
 import {
   addReview,
@@ -16,8 +17,6 @@ import {
 } from '../core/review/review';
 import { text } from '../i18n';
 import { AppError } from '../utils/errors';
-
-const SER_MIME_TYPE = 'application/octet-stream';
 
 export function createReviewService({ fileStore, sharer, storage, scoresFiles }) {
   const getStoredReview = reviewId => getReviewWithSource(storage.getLibrary(), reviewId);
@@ -95,7 +94,7 @@ export function createReviewService({ fileStore, sharer, storage, scoresFiles })
     if (!(await fileStore.exists(path))) {
       throw new AppError('sourceMissing', { path });
     }
-    await sharer.shareFile({ path, mimeType: SER_MIME_TYPE, anchor });
+    await sharer.shareFile({ path, mimeType: EXPORT_FILES.ser.mimeType, anchor });
   }
 
   async function findMissingSourceIds() {

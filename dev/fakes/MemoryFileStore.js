@@ -2,8 +2,24 @@ import { Buffer } from 'buffer';
 import { waitForNextTask } from './waitForNextTask';
 
 const DEFAULT_CAPACITY_BYTES = 8 * 1024 ** 3;
+const ROOT_NAMES = ['sources', 'scores', 'exports'];
+const MAX_NAME_BYTES = 255;
 
 const getParentPath = path => path.slice(0, Math.max(0, path.lastIndexOf('/')));
+
+function assertValidPath(path) {
+  const names = path.split('/');
+  if (!ROOT_NAMES.includes(names[0])) {
+    throw new RangeError(`path must start with one of ${ROOT_NAMES.join(', ')}, found ${path}`);
+  }
+  // react-native-fs on Android parses everything before a colon as a URI scheme.
+  if (path.includes(':')) {
+    throw new Error(`ENOENT: path must not contain a colon, found ${path}`);
+  }
+  if (names.some(name => Buffer.byteLength(name) > MAX_NAME_BYTES)) {
+    throw new Error(`ENAMETOOLONG: a name exceeds ${MAX_NAME_BYTES} bytes, ${path}`);
+  }
+}
 
 /** FileStore in memory. It rejects every call that Android or iOS rejects. */
 export class MemoryFileStore {
@@ -21,14 +37,17 @@ export class MemoryFileStore {
   }
 
   async makeDirectory(path) {
-    await this.startOperation('makeDirectory', path, true);
+    await this.startPathOperation('makeDirectory', path, true);
     for (let directory = path; directory !== ''; directory = getParentPath(directory)) {
+      if (this.files.has(directory)) {
+        throw new Error(`ENOTDIR: not a directory, ${directory}`);
+      }
       this.directories.add(directory);
     }
   }
 
   async listDirectory(path) {
-    await this.startOperation('listDirectory', path, false);
+    await this.startPathOperation('listDirectory', path, false);
     this.assertDirectoryExists(path);
     return [...this.directories, ...this.files.keys()]
       .filter(entryPath => entryPath !== '' && getParentPath(entryPath) === path)
@@ -36,17 +55,17 @@ export class MemoryFileStore {
   }
 
   async exists(path) {
-    await this.startOperation('exists', path, false);
+    await this.startPathOperation('exists', path, false);
     return this.files.has(path) || this.directories.has(path);
   }
 
   async getFileSize(path) {
-    await this.startOperation('getFileSize', path, false);
+    await this.startPathOperation('getFileSize', path, false);
     return this.getContent(path).length;
   }
 
   async readBase64(path, position, length) {
-    await this.startOperation('readBase64', path, false);
+    await this.startPathOperation('readBase64', path, false);
     if (length < 1) {
       throw new RangeError(`length must be at least 1, found ${length}`);
     }
@@ -55,19 +74,22 @@ export class MemoryFileStore {
   }
 
   async writeBase64(path, base64) {
-    await this.startOperation('writeBase64', path, true);
+    await this.startPathOperation('writeBase64', path, true);
     this.assertDirectoryExists(getParentPath(path));
+    if (this.directories.has(path)) {
+      throw new Error(`EISDIR: is a directory, ${path}`);
+    }
     this.files.set(path, '');
     this.appendContent(path, atob(base64));
   }
 
   async appendBase64(path, base64) {
-    await this.startOperation('appendBase64', path, true);
+    await this.startPathOperation('appendBase64', path, true);
     this.appendContent(path, atob(base64));
   }
 
   async remove(path) {
-    await this.startOperation('remove', path, true);
+    await this.startPathOperation('remove', path, true);
     for (const entries of [this.files, this.directories]) {
       [...entries.keys()]
         .filter(entryPath => entryPath === path || entryPath.startsWith(`${path}/`))
@@ -76,7 +98,7 @@ export class MemoryFileStore {
   }
 
   async hashFile(path) {
-    await this.startOperation('hashFile', path, false);
+    await this.startPathOperation('hashFile', path, false);
     return Buffer.from(await crypto.subtle.digest('SHA-256', this.getBytes(path))).toString('hex');
   }
 
@@ -98,6 +120,11 @@ export class MemoryFileStore {
   async startOperation(name, path, isWrite) {
     await waitForNextTask();
     this.onOperation({ name, path, isWrite });
+  }
+
+  async startPathOperation(name, path, isWrite) {
+    await this.startOperation(name, path, isWrite);
+    assertValidPath(path);
   }
 
   getContent(path) {

@@ -1,4 +1,6 @@
 import { SAMPLE_HEADER, listSampleTimestamps } from '../core/sample/capture';
+import { buildScene, renderFrame } from '../core/sample/frames';
+import { computeSeeing } from '../core/sample/seeing';
 import { buildHeader } from '../core/ser/header';
 import { computeFileSize } from '../core/ser/layout';
 import { buildTrailer } from '../core/ser/timestamps';
@@ -7,20 +9,30 @@ import { convertToBinaryString } from '../utils/binary';
 export const SAMPLE_FILE_NAME = 'Synthetic Moon.ser';
 export const SAMPLE_SIZE_BYTES = computeFileSize({ ...SAMPLE_HEADER, hasTimestamps: true });
 
-function renderFrame(frameIndex) {
-  const { width, height } = SAMPLE_HEADER;
-  const amplitude = 14000 + 6000 * Math.sin(frameIndex / 3);
-  return new Uint16Array(width * height).map(
-    (_, index) => 30000 + amplitude * Math.sin((index % width) / 5) * Math.sin(index / width / 5),
-  );
+const TIME_SLICE_MS = 16;
+
+/** Returns the generator's result, yielding to the event loop after each TIME_SLICE_MS of work. */
+async function runInTimeSlices(generator) {
+  let sliceStart = Date.now();
+  let step = generator.next();
+  while (!step.done) {
+    if (Date.now() - sliceStart >= TIME_SLICE_MS) {
+      await new Promise(resolve => setTimeout(resolve, 0));
+      sliceStart = Date.now();
+    }
+    step = generator.next();
+  }
+  return step.value;
 }
 
 /** Writes the synthetic capture to `path`. `onProgress` receives a fraction from 0 to 1. */
 export async function writeSample(fileStore, path, onProgress) {
   const { frameCount } = SAMPLE_HEADER;
   await fileStore.writeBase64(path, btoa(buildHeader(SAMPLE_HEADER)));
-  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
-    const bytes = new Uint8Array(renderFrame(frameIndex).buffer);
+  const scene = await runInTimeSlices(buildScene());
+  for (const [frameIndex, seeing] of computeSeeing(frameCount).entries()) {
+    // A Uint16Array has the processor's byte order: little-endian on every Android and iOS device.
+    const bytes = new Uint8Array(renderFrame(scene, frameIndex, seeing).buffer);
     await fileStore.appendBase64(path, btoa(convertToBinaryString(bytes)));
     onProgress((frameIndex + 1) / frameCount);
   }

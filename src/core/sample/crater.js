@@ -6,20 +6,23 @@ const SAMPLES_PER_RADIUS = 128;
 /** Away from the center of the Moon's disc, a circular crater appears as an ellipse. */
 const VERTICAL_FORESHORTENING = 0.88;
 const TERRACE_STRENGTH = 0.85;
+const WALL_EXPONENT = 1.7;
+const EJECTA_EXPONENT = 3.5;
+const FRESH_ROCK_ALBEDO = 1.1;
 
 function computeWallHeight({ depth, rimHeight, floorRadius, terraceCount }, distance) {
   const fraction = clamp((distance - floorRadius) / (1 - floorRadius), 0, 1);
   const terraceAngle = 2 * Math.PI * terraceCount;
   const terraceOffset =
     terraceCount > 0 ? (TERRACE_STRENGTH * Math.sin(terraceAngle * fraction)) / terraceAngle : 0;
-  return rimHeight - depth * (1 - (fraction + terraceOffset) ** 1.7);
+  return rimHeight - depth * (1 - (fraction + terraceOffset) ** WALL_EXPONENT);
 }
 
 function computeEjectaHeight({ rimHeight, ejectaRadius }, distance) {
-  return (rimHeight / distance ** 3.5) * computeSmoothStep(ejectaRadius, 1, distance);
+  return (rimHeight / distance ** EJECTA_EXPONENT) * computeSmoothStep(ejectaRadius, 1, distance);
 }
 
-/** Tabulates a crater shape, so that addCrater costs three lookups per pixel. */
+/** Tabulates a crater shape, so that addCrater costs only table lookups per pixel. */
 export function createProfile(shape) {
   const { ejectaRadius, floorRadius, ruggedness, brightening } = shape;
   const tabulate = computeValue =>
@@ -71,7 +74,7 @@ export function addCrater(terrain, profile, { x, y, radius }) {
           (baseHeight - heights[index]) * erasures[sampleIndex] +
           radius * profileHeights[sampleIndex] +
           roughness[index] * roughnesses[sampleIndex];
-        albedos[index] += (1.1 - albedos[index]) * brightenings[sampleIndex];
+        albedos[index] += (FRESH_ROCK_ALBEDO - albedos[index]) * brightenings[sampleIndex];
       }
     }
   }

@@ -6,7 +6,7 @@ import { createRandom } from './random';
 import { buildTerrain } from './terrain';
 
 /** The variance, in px², that each blur level adds to the previous one. */
-const BLUR_STEP_VARIANCES = [0.38, 0.14, 0.24, 0.42, 0.66];
+const BLUR_STEP_VARIANCES = [0.33, 0.27, 0.3, 0.38, 0.52];
 const NOISE_SEED = 3;
 const NOISE_LENGTH = 8192;
 /** The peak deviation of the sensor noise, in 16-bit units. */

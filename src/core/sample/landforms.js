@@ -86,10 +86,14 @@ export const YOUNG_CRATERS = [
   { shape: 'bowl', x: 36, y: 214, radius: 6 },
 ];
 
+/** Randomly positioned craters that OLD_CRATERS overlie. */
+export const OLDEST_POPULATION = { shape: 'walledPlain', count: 26, minRadius: 8, maxRadius: 18 };
+
+/** Randomly positioned craters that overlie OLD_CRATERS and predate the mare. */
 export const OLD_POPULATIONS = [
-  { shape: 'walledPlain', count: 26, minRadius: 8, maxRadius: 18 },
   { shape: 'erodedBowl', count: 170, minRadius: 3, maxRadius: 12 },
   { shape: 'bowl', count: 110, minRadius: 1.8, maxRadius: 9 },
 ];
 
+/** Randomly positioned craters that overlie everything else. */
 export const CRATERLETS = { shape: 'bowl', count: 230, minRadius: 0.9, maxRadius: 4 };

@@ -4,6 +4,7 @@ import { FIELD_LENGTH, FIELD_SIDE, computeSmoothStep } from './field';
 /** Rows that a ray descends in the picture for each column that it travels to the left. */
 const RAY_ROW_STEP = 0.3;
 const RAY_STEP_LENGTH = Math.hypot(1, RAY_ROW_STEP);
+/** The tangents of the Sun's elevation at the left and right edges. */
 const MIN_SUN_SLOPE = 0.22;
 const MAX_SUN_SLOPE = 0.3;
 /** The height, in pixels, over which a shadow's edge fades. */
@@ -31,6 +32,7 @@ function shadeColumn({ heights, albedos }, shadowHeights, column, image) {
     const incidence = (sunSlope - sunwardSlope) / sqrt(1 + slopeX * slopeX + slopeY * slopeY);
     const visibility = computeSmoothStep(-PENUMBRA_HEIGHT, 0, height - shadowHeight);
     const radiance = incidence > 0 ? albedos[index] * incidence * visibility : 0;
+    // tanh compresses sunward walls instead of clipping them.
     image[index] = BLACK_LEVEL + (WHITE_LEVEL - BLACK_LEVEL) * tanh(EXPOSURE * radiance);
   }
 }
@@ -38,7 +40,7 @@ function shadeColumn({ heights, albedos }, shadowHeights, column, image) {
 /** Returns the sunlit terrain as a field of brightness from 0 to 1. Yields between columns. */
 export function* shadeTerrain(terrain) {
   const image = new Float32Array(FIELD_LENGTH);
-  const shadowHeights = new Float32Array(FIELD_SIDE).fill(-100);
+  const shadowHeights = new Float32Array(FIELD_SIDE).fill(-Infinity);
   for (let column = FIELD_SIDE - 2; column >= 0; column--) {
     shadeColumn(terrain, shadowHeights, column, image);
     yield;

@@ -1,14 +1,15 @@
 import { createIndices } from '../../utils/math';
 import { createRandom } from './random';
 
-const SEEING_SEED = 11;
+const SEEING_SEED = 2;
 /** Periods are in frames, and phases in radians. */
 const BLUR_WAVES = [
-  { amplitude: 1, period: 23, phase: 2.4 },
+  { amplitude: 1, period: 23, phase: 3.6 },
   { amplitude: 0.5, period: 9.4, phase: 0.6 },
   { amplitude: 0.35, period: 71, phase: 1.2 },
 ];
 const BLUR_JITTER = 0.9;
+const SHIFT_PERIODS = { x: 44, y: 69 };
 export const MAX_SHIFT = 2;
 
 function sumWaves(frameIndex) {
@@ -28,12 +29,13 @@ export function computeSeeing(frameCount) {
   const turbulences = createIndices(frameCount).map(
     frameIndex => sumWaves(frameIndex) + BLUR_JITTER * random(),
   );
-  const minTurbulence = Math.min(...turbulences);
-  const turbulenceRange = Math.max(...turbulences) - minTurbulence;
-  const computeShift = phase => Math.round((MAX_SHIFT - 0.5) * Math.sin(phase) + random() - 0.5);
+  // Deriving blur from the rank spaces the values evenly, so that no two frames nearly tie.
+  const sortedTurbulences = [...turbulences].sort((first, second) => first - second);
+  const computeShift = (frameIndex, period) =>
+    Math.round((MAX_SHIFT - 0.5) * Math.sin((2 * Math.PI * frameIndex) / period) + random() - 0.5);
   return turbulences.map((turbulence, frameIndex) => ({
-    blur: (turbulence - minTurbulence) / turbulenceRange,
-    shiftX: computeShift(frameIndex / 7),
-    shiftY: computeShift(frameIndex / 11 + 2),
+    blur: sortedTurbulences.indexOf(turbulence) / (frameCount - 1),
+    shiftX: computeShift(frameIndex, SHIFT_PERIODS.x),
+    shiftY: computeShift(frameIndex, SHIFT_PERIODS.y),
   }));
 }

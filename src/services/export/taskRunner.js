@@ -1,0 +1,29 @@
+import { throwIfAborted } from '../../utils/errors';
+
+/** Lets the screen draw and handle a tap on Cancel. A promise or setImmediate would not. */
+export const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
+
+/**
+ * Returns `runTask(name, work)` for `tasks`, each `{ name, step, duration }` and run in that order.
+ * `work` receives `reportProgress(taskFraction)`, which throws once `signal` is aborted.
+ */
+export function createTaskRunner(tasks, { signal, onProgress }) {
+  const totalDuration = tasks.reduce((sum, task) => sum + task.duration, 0);
+  let completedDuration = 0;
+
+  return async function runTask(name, work) {
+    const { step, duration } = tasks.find(task => task.name === name);
+    function reportProgress(taskFraction) {
+      throwIfAborted(signal);
+      onProgress({ step, fraction: (completedDuration + taskFraction * duration) / totalDuration });
+    }
+
+    reportProgress(0);
+    await yieldToEventLoop();
+    throwIfAborted(signal);
+    const result = await work(reportProgress);
+    reportProgress(1);
+    completedDuration += duration;
+    return result;
+  };
+}

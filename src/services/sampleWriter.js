@@ -9,7 +9,7 @@ import { convertToBinaryString } from '../utils/binary';
 export const SAMPLE_FILE_NAME = 'Synthetic Moon.ser';
 export const SAMPLE_SIZE_BYTES = computeFileSize({ ...SAMPLE_HEADER, hasTimestamps: true });
 
-const TIME_SLICE_MS = 16;
+const TIME_SLICE_MS = 10;
 
 /** Returns the generator's result, yielding to the event loop after each TIME_SLICE_MS of work. */
 async function runInTimeSlices(generator) {

@@ -40,16 +40,15 @@ export function renderFrame({ blurLevels, noise }, frameIndex, { blur, shiftX, s
   const left = (FIELD_SIDE - width) / 2 + shiftX;
   const top = (FIELD_SIDE - height) / 2 + shiftY;
   const random = createRandom(frameIndex);
+  const sharp = blurLevels[levelIndex];
+  const blurred = blurLevels[levelIndex + 1];
   const pixels = new Uint16Array(width * height);
   for (let row = 0; row < height; row++) {
-    const offset = (top + row) * FIELD_SIDE + left;
-    const sharpRow = blurLevels[levelIndex].subarray(offset);
-    const blurredRow = blurLevels[levelIndex + 1].subarray(offset);
-    const noiseRow = noise.subarray(Math.floor(random() * (NOISE_LENGTH - width)));
-    const outputRow = pixels.subarray(row * width);
-    for (let column = 0; column < width; column++) {
-      outputRow[column] =
-        sharpRow[column] * sharpWeight + blurredRow[column] * blurredWeight + noiseRow[column];
+    let fieldIndex = (top + row) * FIELD_SIDE + left;
+    let noiseIndex = Math.floor(random() * (NOISE_LENGTH - width));
+    for (let index = row * width, end = index + width; index < end; index++, fieldIndex++) {
+      pixels[index] =
+        sharp[fieldIndex] * sharpWeight + blurred[fieldIndex] * blurredWeight + noise[noiseIndex++];
     }
   }
   return pixels;

@@ -4,12 +4,15 @@ import { Buffer } from 'buffer';
 
 export const START_TICKS = 639153450301234567n;
 
+// Jest's sandbox makes each access to a global slow, which matters once per pixel.
+const { imul, round } = Math;
+
 /** A deterministic hash of its arguments, uniform in [0, 1). */
 export function hashToUnit(...integers) {
   let state = 0x9e3779b9;
   for (const integer of integers) {
-    state = Math.imul(state ^ integer, 0x85ebca6b);
-    state = Math.imul(state ^ (state >>> 13), 0xc2b2ae35);
+    state = imul(state ^ integer, 0x85ebca6b);
+    state = imul(state ^ (state >>> 13), 0xc2b2ae35);
     state ^= state >>> 16;
   }
   return (state >>> 0) / 2 ** 32;
@@ -17,9 +20,7 @@ export function hashToUnit(...integers) {
 
 /** Noise with an amplitude that differs by frame, so that every frame has its own score. */
 function getNoisePixel({ x, y, frameIndex, fullScale }) {
-  return Math.round(
-    fullScale * (0.3 + 0.7 * hashToUnit(frameIndex)) * hashToUnit(x, y, frameIndex),
-  );
+  return round(fullScale * (0.3 + 0.7 * hashToUnit(frameIndex)) * hashToUnit(x, y, frameIndex));
 }
 
 export function buildSerHeader({

@@ -1,5 +1,4 @@
-import { convertToBinaryString } from '../../utils/binary';
-import { computeSampleOffsets, createRowSampler, getFullScale } from '../ser/pixels';
+import { computeSampleOffsets, createRowSampler } from '../ser/pixels';
 
 // A gray image is `{ width, height, rows }`; each row is a binary string of 8-bit pixels.
 
@@ -18,11 +17,6 @@ export function createPreviewRowConverter(pixelFormat, regionWidth, width) {
     return row => row;
   }
   const columnOffsets = computeSampleOffsets(regionWidth, width);
-  const sampleRow = createRowSampler(pixelFormat, columnOffsets, 255 / getFullScale(pixelFormat));
-  // Uint8ClampedArray rounds, and clamps the values above full scale that some programs write.
-  const pixels = new Uint8ClampedArray(width);
-  return row => {
-    sampleRow(row, pixels, 0);
-    return convertToBinaryString(pixels);
-  };
+  const sampleRow = createRowSampler(pixelFormat, columnOffsets, { scaleTo8Bits: true });
+  return row => String.fromCharCode.apply(null, sampleRow(row));
 }

@@ -1,3 +1,5 @@
+import { MIN_SIDE } from '../../constants/limits';
+import { createIndices } from '../../utils/math';
 import { computeSampleOffsets, sampleGrid } from '../ser/pixels';
 import { expandToRegion } from './region';
 
@@ -7,52 +9,60 @@ const MAX_GRID_SIDE = 256;
 const BACKGROUND_QUANTILE = 0.1;
 /** A target must exceed the sky by this multiple of the median difference between neighbors. */
 const MIN_CONTRAST_TO_NOISE = 6;
+/** A sample above the sky by this multiple of that difference belongs to some object. */
+const OBJECT_LEVEL_TO_NOISE = 4;
 /** The target's edge is at this fraction of the way from the sky level to the peak. */
 const EDGE_LEVEL = 0.2;
 /** A frame with less than this fraction of the highest contrast counts as empty. */
 const MIN_RELATIVE_CONTRAST = 0.25;
 const MARGIN_FRACTION = 0.1;
 const FILLED_AREA_FRACTION = 0.9;
-/** Quantiles use about this many samples; sorting the whole grid would dominate the run time. */
-const QUANTILE_SAMPLE_COUNT = 1024;
+/** Quantiles use this many samples a side; sorting the whole grid would dominate the run time. */
+const QUANTILE_GRID_SIDE = 32;
+
+/** Includes the first and the last frame, where a drifting target is farthest from the middle. */
+function spreadFrameIndices(frameCount) {
+  const sampledCount = Math.min(frameCount, MAX_SAMPLED_FRAME_COUNT);
+  const step = (frameCount - 1) / Math.max(1, sampledCount - 1);
+  return createIndices(sampledCount).map(index => Math.round(index * step));
+}
 
 export function planTargetSearch({ width, height, frameCount }) {
   const step = Math.ceil(Math.max(width, height) / MAX_GRID_SIDE);
   const spreadSamples = length =>
-    computeSampleOffsets(length, Math.max(Math.ceil(length / step), 8));
+    computeSampleOffsets(length, Math.max(Math.ceil(length / step), MIN_SIDE));
   return {
-    frameIndices: computeSampleOffsets(frameCount, Math.min(frameCount, MAX_SAMPLED_FRAME_COUNT)),
+    frameIndices: spreadFrameIndices(frameCount),
     columnOffsets: spreadSamples(width),
     rowOffsets: spreadSamples(height),
   };
 }
 
-/** Takes the minimum of each 2×2 block, which removes hot pixels and hot columns. */
-function erodeGrid({ width, height, values }) {
-  const eroded = new Int32Array((width - 1) * (height - 1));
-  let peak = 0;
-  let outputIndex = 0;
-  for (let row = 0; row < height - 1; row++) {
-    const rowEnd = (row + 1) * width;
-    let left = 0;
-    for (let index = row * width; index < rowEnd; index++) {
-      const top = values[index];
-      const bottom = values[index + width];
+/** Takes the minimum of each 2×2 block, which removes hot pixels, hot rows and hot columns. */
+function erodeGrid(grid) {
+  return grid.slice(1).map((below, row) => {
+    const above = grid[row];
+    const width = above.length - 1;
+    const eroded = new Int32Array(width);
+    let left = Math.min(above[0], below[0]);
+    for (let column = 0; column < width; column++) {
+      const top = above[column + 1];
+      const bottom = below[column + 1];
       const right = top < bottom ? top : bottom;
-      if (index > rowEnd - width) {
-        const value = left < right ? left : right;
-        eroded[outputIndex++] = value;
-        peak = value > peak ? value : peak;
-      }
+      eroded[column] = left < right ? left : right;
       left = right;
     }
-  }
-  return { width: width - 1, height: height - 1, values: eroded, peak };
+    return eroded;
+  });
 }
 
-function estimateQuantile(valueCount, getValue, quantile) {
-  const indices = computeSampleOffsets(valueCount, Math.min(valueCount, QUANTILE_SAMPLE_COUNT));
-  return Int32Array.from(indices, getValue).sort()[Math.floor(indices.length * quantile)];
+/** Estimates a quantile of `getValue(row, column)` over the positions of `grid`. */
+function estimateQuantile(grid, getValue, quantile) {
+  const spreadSamples = ({ length }) =>
+    computeSampleOffsets(length, Math.min(length, QUANTILE_GRID_SIDE));
+  const columns = spreadSamples(grid[0]);
+  const values = spreadSamples(grid).flatMap(row => columns.map(column => getValue(row, column)));
+  return new Int32Array(values).sort()[Math.floor(values.length * quantile)];
 }
 
 /** Returns `[start, end)` of the run of non-zero counts with the largest sum. */
@@ -70,19 +80,33 @@ function findLargestRun(counts) {
   return [largest.start, largest.end];
 }
 
-function countBrightSamples({ width, height, values }, threshold, [startColumn, endColumn]) {
-  const columnCounts = new Int32Array(width);
-  const rowCounts = new Int32Array(height);
-  for (let row = 0; row < height; row++) {
-    const rowOffset = row * width;
+// A box is `{ columns, rows }`: two `[start, end)` ranges of grid positions.
+
+function countBrightSamples(grid, threshold, { columns: [startColumn, endColumn], rows }) {
+  const columnCounts = new Int32Array(grid[0].length);
+  const rowCounts = new Int32Array(grid.length);
+  for (let row = rows[0]; row < rows[1]; row++) {
+    const values = grid[row];
     for (let column = startColumn; column < endColumn; column++) {
-      if (values[rowOffset + column] > threshold) {
+      if (values[column] > threshold) {
         columnCounts[column]++;
         rowCounts[row]++;
       }
     }
   }
   return { columnCounts, rowCounts };
+}
+
+/** Narrows `box` to its largest object above `threshold`: first the columns, then the rows. */
+function findLargestObject(grid, threshold, box) {
+  const columns = findLargestRun(countBrightSamples(grid, threshold, box).columnCounts);
+  const rows = findLargestRun(countBrightSamples(grid, threshold, { ...box, columns }).rowCounts);
+  return { columns, rows };
+}
+
+function findPeak(grid, { columns, rows }) {
+  const findRowPeak = values => Math.max.apply(null, values.subarray(...columns));
+  return Math.max(...grid.slice(...rows).map(findRowPeak));
 }
 
 /**
@@ -92,29 +116,24 @@ function countBrightSamples({ width, height, values }, threshold, [startColumn, 
 export function locateTarget(rows, pixelFormat, { columnOffsets, rowOffsets }) {
   const grid = sampleGrid(rows, pixelFormat, columnOffsets);
   const eroded = erodeGrid(grid);
-  const { values } = eroded;
-  const background = estimateQuantile(values.length, index => values[index], BACKGROUND_QUANTILE);
-  const getDifference = index => Math.abs(grid.values[index + 1] - grid.values[index]);
-  const noise = Math.max(1, estimateQuantile(grid.values.length - 1, getDifference, 0.5));
-  const contrast = eroded.peak - background;
+  const getLevel = (row, column) => eroded[row][column];
+  const getDifference = (row, column) => Math.abs(grid[row][column + 1] - grid[row][column]);
+  const background = estimateQuantile(eroded, getLevel, BACKGROUND_QUANTILE);
+  const noise = Math.max(1, estimateQuantile(eroded, getDifference, 0.5));
+
+  // The peak comes from the largest object, because a moon can be brighter than its planet.
+  const objectLevel = background + OBJECT_LEVEL_TO_NOISE * noise;
+  const wholeGrid = { columns: [0, eroded[0].length], rows: [0, eroded.length] };
+  const objectBox = findLargestObject(eroded, objectLevel, wholeGrid);
+  const contrast = findPeak(eroded, objectBox) - background;
   if (contrast < MIN_CONTRAST_TO_NOISE * noise) {
     return null;
   }
-  const threshold =
-    background + Math.max(EDGE_LEVEL * contrast, (MIN_CONTRAST_TO_NOISE / 2) * noise);
-  const columns = findLargestRun(
-    countBrightSamples(eroded, threshold, [0, eroded.width]).columnCounts,
-  );
-  const [startRow, endRow] = findLargestRun(
-    countBrightSamples(eroded, threshold, columns).rowCounts,
-  );
-  return {
-    contrast,
-    left: columnOffsets[columns[0]],
-    right: columnOffsets[columns[1]] + 1,
-    top: rowOffsets[startRow],
-    bottom: rowOffsets[endRow] + 1,
-  };
+  const edgeLevel = Math.max(objectLevel, background + EDGE_LEVEL * contrast);
+  const targetBox = findLargestObject(eroded, edgeLevel, objectBox);
+  const [left, lastColumn] = targetBox.columns.map(column => columnOffsets[column]);
+  const [top, lastRow] = targetBox.rows.map(row => rowOffsets[row]);
+  return { contrast, left, right: lastColumn + 1, top, bottom: lastRow + 1 };
 }
 
 function computeUnionWithMargin(starts, ends, frameLength) {

@@ -89,6 +89,22 @@ export function resetDecisions(frameCount, keepPercent) {
   };
 }
 
+/** Returns the review fields after an analysis with `settingsChanges` produced `results`. */
+export function applyAnalysis(review, source, settingsChanges, results) {
+  const settings = { ...getSettings(review), ...settingsChanges };
+  // Replacing an unreadable scores file reproduces the same scores, so the decisions still hold.
+  const keepsDecisions =
+    review.state === 'ready' &&
+    ['none', 'exportOptions'].includes(classifySettingsChange(review, settings));
+  return {
+    ...settings,
+    ...results,
+    ...(!keepsDecisions && resetDecisions(source.frameCount, settings.keepPercent)),
+    state: 'ready',
+    isNoiseNoticeDismissed: false,
+  };
+}
+
 /** Returns the review fields after a toggle. The frame stays manual even when toggled back. */
 export function toggleDecision(review, ranking, frameIndex) {
   const wasKept = selectFrames(ranking, review).keepFlags[frameIndex] === 1;

@@ -1,4 +1,4 @@
-import { createIndices } from '../../utils/math';
+import { clamp, createIndices } from '../../utils/math';
 import { getRelativeDetail } from './ranking';
 
 export function getLowestDetail(selection) {
@@ -26,6 +26,6 @@ export function computeChartBars(selection, frameIndices, maxBarCount) {
       bestScore > lowestScore
         ? (scoreSum / (end - start) - lowestScore) / (bestScore - lowestScore)
         : Number(bestScore > 0);
-    return { level, keptFraction: keptCount / (end - start) };
+    return { level: clamp(level, 0, 1), keptFraction: keptCount / (end - start) };
   });
 }

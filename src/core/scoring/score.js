@@ -19,43 +19,45 @@ export function computeScoringOffsets(region, reduceNoise) {
 }
 
 /** Population variance of the four-neighbor Laplacian at every `step`-th interior position. */
-export function computeLaplacianVariance({ width, height, values }, step = 1) {
+export function computeLaplacianVariance(grid, step = 1) {
+  const lastRow = grid.length - 1;
+  const lastColumn = grid[0].length - 1;
   let sum = 0;
   let sumOfSquares = 0;
-  for (let row = 1; row < height - 1; row += step) {
-    const rowEnd = (row + 1) * width - 1;
-    for (let index = row * width + 1; index < rowEnd; index += step) {
+  for (let row = 1; row < lastRow; row += step) {
+    const above = grid[row - 1];
+    const values = grid[row];
+    const below = grid[row + 1];
+    for (let column = 1; column < lastColumn; column += step) {
       const laplacian =
-        4 * values[index] -
-        values[index - 1] -
-        values[index + 1] -
-        values[index - width] -
-        values[index + width];
+        values[column] * 4 -
+        values[column - 1] -
+        values[column + 1] -
+        above[column] -
+        below[column];
       sum += laplacian;
       sumOfSquares += laplacian * laplacian;
     }
   }
-  const count = Math.ceil((width - 2) / step) * Math.ceil((height - 2) / step);
+  const count = Math.ceil((lastColumn - 1) / step) * Math.ceil((lastRow - 1) / step);
   return (count * sumOfSquares - sum * sum) / (count * count);
 }
 
 /** Sums adjacent pairs in each row, convolves them with [1 2 1] without padding, and transposes. */
-function reduceRows({ width, height, values }) {
-  const reducedWidth = width / 2 - 2;
-  const reduced = new Int32Array(reducedWidth * height);
-  for (let row = 0; row < height; row++) {
-    let index = row * width;
-    let left = values[index] + values[index + 1];
-    let center = values[index + 2] + values[index + 3];
-    index += 4;
-    for (let column = 0; column < reducedWidth; column++, index += 2) {
+function reduceRows(grid) {
+  const reducedWidth = grid[0].length / 2 - 2;
+  const transposed = Array.from({ length: reducedWidth }, () => new Int32Array(grid.length));
+  grid.forEach((values, row) => {
+    let left = values[0] + values[1];
+    let center = values[2] + values[3];
+    for (let column = 0, index = 4; column < reducedWidth; column++, index += 2) {
       const right = values[index] + values[index + 1];
-      reduced[column * height + row] = left + 2 * center + right;
+      transposed[column][row] = left + center * 2 + right;
       left = center;
       center = right;
     }
-  }
-  return { width: height, height: reducedWidth, values: reduced };
+  });
+  return transposed;
 }
 
 /** `rows` are the region's rows at the `rowOffsets` of computeScoringOffsets. */

@@ -1,7 +1,7 @@
 import uuid from 'react-native-uuid';
 import { KIB } from '../constants/limits';
 import { getReviewWithSource, reviseReview } from '../core/review/library';
-import { classifySettingsChange, getSettings, resetDecisions } from '../core/review/review';
+import { applyAnalysis, getSettings } from '../core/review/review';
 import { hasByteOrder } from '../core/ser/layout';
 import { throwIfAborted } from '../utils/errors';
 import { getScoresPath } from './storage/paths';
@@ -19,26 +19,19 @@ export function createAnalysisService({ storage, scoresFiles, frameAnalysis }) {
     if (hasByteOrder(source) && settings.byteOrder === null) {
       throw new Error(`byteOrder must be confirmed for bitDepth=${source.bitDepth}`);
     }
-    // Replacing an unreadable scores file reproduces the same scores, so the decisions still hold.
-    const keepsDecisions =
-      review.state === 'ready' && classifySettingsChange(review, settings) === 'none';
     const scoresPath = getScoresPath(uuid.v4());
 
     await storage.createEntry(scoresPath, MAX_SCORES_FILE_SIZE, async () => {
       const scores = await frameAnalysis.scoreFrames(source, settings, { signal, onProgress });
       const [bestFrameIndex] = (await scoresFiles.writeScores(scoresPath, scores)).indicesByRank;
       const { noiseRatio } = await frameAnalysis.measureFrame(source, settings, bestFrameIndex);
-      const fields = {
-        ...settings,
-        ...(!keepsDecisions && resetDecisions(source.frameCount, settings.keepPercent)),
-        state: 'ready',
-        scoresPath,
-        bestFrameIndex,
-        noiseRatio,
-        isNoiseNoticeDismissed: false,
-      };
+      const { region, byteOrder, reduceNoise } = settings;
+      const scoredSettings = { ...settingsChanges, region, byteOrder, reduceNoise };
+      const results = { scoresPath, bestFrameIndex, noiseRatio };
       await storage.commitUpdate(library => {
         throwIfAborted(signal);
+        const { review: latestReview } = getReviewWithSource(library, reviewId);
+        const fields = applyAnalysis(latestReview, source, scoredSettings, results);
         return reviseReview(library, reviewId, fields, new Date().toISOString());
       });
     });

@@ -51,20 +51,28 @@ export async function readRegionRows(
     getFrameOffset(source, frameIndex) + region.y * rowSize + region.x * bytesPerPixel;
   const maxRowsPerRead = Math.floor(MAX_READ_SIZE / rowSize);
 
-  const rows = [];
-  while (rows.length < rowOffsets.length) {
-    const firstRow = rowOffsets[rows.length];
-    const lastRow = rowOffsets.findLast(offset => offset < firstRow + maxRowsPerRead);
+  // Returning only the rows lets each read's base64 be collected before the next one arrives.
+  async function readBatch(batchOffsets) {
+    const [firstRow] = batchOffsets;
     const base64 = await readBase64Range(
       fileStore,
       source.localPath,
       regionOffset + firstRow * rowSize,
-      (lastRow - firstRow) * rowSize + regionRowSize,
+      (batchOffsets.at(-1) - firstRow) * rowSize + regionRowSize,
     );
-    for (let index = rows.length; rowOffsets[index] <= lastRow; index++) {
-      const offset = (rowOffsets[index] - firstRow) * rowSize;
-      rows.push(convertRow(sliceBase64(base64, offset, regionRowSize)));
+    return batchOffsets.map(offset =>
+      convertRow(sliceBase64(base64, (offset - firstRow) * rowSize, regionRowSize)),
+    );
+  }
+
+  const rows = [];
+  while (rows.length < rowOffsets.length) {
+    const rowLimit = rowOffsets[rows.length] + maxRowsPerRead;
+    let end = rows.length;
+    while (rowOffsets[end] < rowLimit) {
+      end++;
     }
+    rows.push(...(await readBatch(rowOffsets.slice(rows.length, end))));
   }
   return rows;
 }

@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import { MIB } from '../constants/limits';
 import { encodeBmpDataUri } from '../core/imaging/bmp';
 import { computePreviewSize, createPreviewRowConverter } from '../core/imaging/preview';
@@ -8,6 +9,9 @@ import { readRegionRows } from './captureReader';
 
 /** Holds the four 2048×2048 frames that Compare uses (5.4 MiB each) and several pages. */
 export const PREVIEW_CACHE_BYTES = 32 * MIB;
+
+/** A page requests 12 images at once; rendering them in turn lets touches through in between. */
+const RENDER_CONCURRENCY = 2;
 
 // A request is `{ source, byteOrder, frameIndex, region, maxSide }`.
 
@@ -23,6 +27,7 @@ export function createPreviewService(fileStore) {
     sizeCalculation: uri => uri.length,
   });
   const pendingUris = new Map();
+  const enqueue = pLimit(RENDER_CONCURRENCY);
 
   /** Returns the gray image `{ width, height, rows }`, unstretched. */
   async function readGrayImage(request) {
@@ -51,7 +56,7 @@ export function createPreviewService(fileStore) {
   async function loadPreviewUri(request) {
     const key = getPreviewKey(request);
     if (!cachedUris.has(key) && !pendingUris.has(key)) {
-      pendingUris.set(key, renderUri(request, key));
+      pendingUris.set(key, enqueue(renderUri, request, key));
     }
     return cachedUris.get(key) ?? pendingUris.get(key);
   }

@@ -45,6 +45,9 @@ export function createLibraryStorage({ fileStore, keyValueStore, onCleanupError 
   /** Stores `update(library)`. Commits run one at a time, each on the result of the one before. */
   function commitUpdate(update) {
     return enqueue(async () => {
+      if (library === null) {
+        throw new Error('commitUpdate requires a loaded library');
+      }
       const previousLibrary = library;
       const nextLibrary = update(previousLibrary);
       const text = JSON.stringify(nextLibrary);

@@ -74,6 +74,14 @@ const librarySchema = v.pipe(
       reviews.every(review => sources.some(source => source.id === review.sourceId)),
     'A review has a sourceId that matches no source',
   ),
+  // A refCount that is too low would let a delete remove a source that another review uses.
+  v.check(
+    ({ reviews, sources }) =>
+      sources.every(
+        ({ id, refCount }) => refCount === reviews.filter(review => review.sourceId === id).length,
+      ),
+    'A source has a refCount that differs from its number of reviews',
+  ),
 );
 
 export function parseLibrary(text) {

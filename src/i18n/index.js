@@ -1,1 +1,2 @@
 export { text } from './en';
+export { describeError } from './errorText';

@@ -12,6 +12,7 @@ export const COLORS = {
   success: '#5BD69A',
   frameBackground: '#000000',
   chartBar: '#4A505C',
+  dangerBorder: 'rgba(255, 116, 104, 0.4)',
   scrim: 'rgba(0, 0, 0, 0.66)',
   badge: 'rgba(8, 9, 11, 0.82)',
 };

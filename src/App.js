@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { AppFailure, RenderFailure } from './components/app/AppFailure';
+import { SheetHost } from './components/app/SheetHost';
+import { ToastHost } from './components/app/ToastHost';
+import { AppStateContext, useReviewsStore, useSheetStore } from './hooks/useAppState';
+import { useLaunch } from './hooks/useLaunch';
+import { describeError, text } from './i18n';
+import { RootStack } from './navigation/RootStack';
+import { createAppState } from './stores';
+import { COLORS } from './theme';
+
+function AppContent() {
+  const loadError = useReviewsStore(state => (state.status === 'failed' ? state.loadError : null));
+  const loadReviews = useReviewsStore(state => state.loadReviews);
+  const sheet = useSheetStore(state => state.sheet);
+  useLaunch();
+
+  if (loadError) {
+    return (
+      <AppFailure
+        {...describeError(loadError)}
+        actionTitle={text.common.tryAgain}
+        onAction={loadReviews}
+      />
+    );
+  }
+  return (
+    <ErrorBoundary FallbackComponent={RenderFailure} onError={() => sheet?.close()}>
+      <View aria-hidden={sheet !== null} style={styles.root}>
+        <RootStack />
+      </View>
+      <SheetHost />
+      <ToastHost />
+    </ErrorBoundary>
+  );
+}
+
+/** `adapters` are the platform's, from index.js, or stand-ins from an entry point in dev/. */
+export function App({ adapters, initialMetrics = initialWindowMetrics }) {
+  const [appState] = useState(() => createAppState(adapters));
+  return (
+    <AppStateContext value={appState}>
+      <GestureHandlerRootView style={styles.root}>
+        <SafeAreaProvider initialMetrics={initialMetrics}>
+          <KeyboardProvider>
+            <StatusBar barStyle="light-content" />
+            <AppContent />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </AppStateContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: COLORS.background },
+});

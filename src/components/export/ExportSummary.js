@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+import { CONTACT_IMAGE_SIZE } from '../../constants/exportFiles';
+import { computeOutputSize, getOutputRegion } from '../../core/review/output';
+import { useMeasuredSize } from '../../hooks/useLayout';
+import { text } from '../../i18n';
+import { COLORS, RADIUS, SPACING } from '../../theme';
+import { Icon, Text } from '../ui';
+import { ContactGrid } from './ContactGrid';
+
+const STATUS_ICONS = {
+  notBuilt: { name: 'cube-outline', color: 'textSecondary' },
+  building: { name: 'hourglass-outline', color: 'accent' },
+  built: { name: 'checkmark-circle', color: 'success' },
+  blocked: { name: 'alert-circle', color: 'danger' },
+};
+
+export function ExportSummary({ review, source, frames, status }) {
+  const [size, onLayout] = useMeasuredSize();
+  const outputSize = computeOutputSize(source, review, review.keptCount);
+  const savedPercent = Math.floor((1 - outputSize / source.sizeBytes) * 100);
+  const details = [
+    text.export.format(getOutputRegion(source, review), source.bitDepth),
+    savedPercent > 0 && frames.length > 0 && text.export.smaller(savedPercent),
+  ];
+  return (
+    <View style={styles.card}>
+      {frames.length > 0 && (
+        <View
+          accessible
+          role="img"
+          aria-label={text.export.contactImage}
+          onLayout={onLayout}
+          style={styles.grid}
+        >
+          <ContactGrid review={review} source={source} frames={frames} width={size.width || 1} />
+        </View>
+      )}
+      <View style={styles.summary}>
+        <View style={styles.titleLine}>
+          <Text size="title" weight="bold">
+            {text.common.frameCount(review.keptCount)}
+          </Text>
+          <View style={styles.status}>
+            <Icon size={16} {...STATUS_ICONS[status]} />
+            <Text
+              size="detail"
+              weight="semibold"
+              color={STATUS_ICONS[status].color}
+              aria-live="polite"
+            >
+              {text.export.statuses[status]}
+            </Text>
+          </View>
+        </View>
+        <Text size="caption" color="textMuted">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.lg, backgroundColor: COLORS.surface, overflow: 'hidden' },
+  grid: {
+    aspectRatio: CONTACT_IMAGE_SIZE.width / CONTACT_IMAGE_SIZE.height,
+    overflow: 'hidden',
+  },
+  summary: {
+    gap: 2,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 2,
+    borderTopColor: COLORS.background,
+  },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+});

@@ -1,0 +1,88 @@
+import { listContactFrames } from '../../core/export/contactFrames';
+import {
+  computeOutputSize,
+  findExportBlocker,
+  findHighestKeepPercent,
+} from '../../core/review/output';
+import { useServices } from '../../hooks/useAppState';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useExport } from '../../hooks/useExport';
+import { describeError, text } from '../../i18n';
+import { Columns, ScrollBody } from '../layout';
+import { ListCard, ListRow } from '../ui';
+import { ContactCapture } from './ContactCapture';
+import { ExportFileList } from './ExportFileList';
+import { BuildFooter, ProgressFooter, ShareFooter } from './ExportFooter';
+import { ExportSummary } from './ExportSummary';
+
+function getStatus({ isRunning, exportRecord }, blocker) {
+  if (isRunning) {
+    return 'building';
+  }
+  if (blocker) {
+    return 'blocked';
+  }
+  return exportRecord ? 'built' : 'notBuilt';
+}
+
+function describeProblem({ review, source, blocker, serSize, error }) {
+  if (blocker === 'noKeptFrames') {
+    return text.export.noKeptFrames;
+  }
+  if (blocker === 'outputTooLarge') {
+    return text.export.outputTooLarge(serSize, findHighestKeepPercent(source, review));
+  }
+  const description = error && describeError(error);
+  return description && `${description.title}. ${description.message}`;
+}
+
+export function ExportView({ review, source, selection }) {
+  const { exports, reviews } = useServices();
+  const build = useExport(review.id);
+  const [shareOriginal] = useExclusiveAction(anchor => reviews.shareOriginal(review.id, anchor));
+  const [shareFile] = useExclusiveAction((fileName, anchor) =>
+    exports.shareExportFile(review.id, fileName, anchor),
+  );
+  const frames = listContactFrames(selection);
+  const blocker = findExportBlocker(source, review);
+  const status = getStatus(build, blocker);
+  const serSize = computeOutputSize(source, review, review.keptCount);
+  const gridProps = { review, source, frames };
+
+  return (
+    <>
+      {build.captureRequest && <ContactCapture request={build.captureRequest} {...gridProps} />}
+      <ScrollBody>
+        <Columns>
+          <ExportSummary status={status} {...gridProps} />
+          <>
+            <ExportFileList
+              exportRecord={status === 'built' ? build.exportRecord : null}
+              serSize={serSize}
+              onShare={shareFile}
+            />
+            <ListCard>
+              <ListRow
+                icon="archive-outline"
+                title={text.common.shareOriginal}
+                detail={text.common.unchangedFile(source.sizeBytes)}
+                onPress={shareOriginal}
+              />
+            </ListCard>
+          </>
+        </Columns>
+      </ScrollBody>
+      {status === 'building' && (
+        <ProgressFooter progress={build.progress} onCancel={build.cancelTask} />
+      )}
+      {status === 'built' && <ShareFooter reviewId={review.id} />}
+      {(status === 'notBuilt' || status === 'blocked') && (
+        <BuildFooter
+          isBlocked={status === 'blocked'}
+          problem={describeProblem({ review, source, blocker, serSize, error: build.error })}
+          onBuild={build.buildExport}
+        />
+      )}
+    </>
+  );
+}

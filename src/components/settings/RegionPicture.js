@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { getFullRegion } from '../../core/region/region';
+import { useLayout } from '../../hooks/useLayout';
+import { text } from '../../i18n';
+import { SPACING } from '../../theme';
+import { clamp } from '../../utils/math';
+import { IconButton } from '../ui';
+import { FrameSlider } from './FrameSlider';
+import { CANVAS_PADDING, RegionCanvas } from './RegionCanvas';
+
+const MIN_CANVAS_HEIGHT = 200;
+/** On a phone the canvas leaves room for the fields, and for a finger to scroll. */
+const MAX_CANVAS_HEIGHT_FRACTION = 0.38;
+
+/** The region canvas with the frame slider and zoom buttons under it. */
+export function RegionPicture({ canvasRef, source, form, frameIndex, onFrameChange }) {
+  const { isWide, width, height } = useLayout();
+  const { region, byteOrder } = form.settings;
+  const pictureWidth = width - 2 * (SPACING.lg + CANVAS_PADDING);
+  const canvasHeight = clamp(
+    (pictureWidth * source.height) / source.width + 2 * CANVAS_PADDING,
+    MIN_CANVAS_HEIGHT,
+    Math.max(MIN_CANVAS_HEIGHT, height * MAX_CANVAS_HEIGHT_FRACTION),
+  );
+  return (
+    <View style={isWide && styles.fill}>
+      <RegionCanvas
+        ref={canvasRef}
+        source={source}
+        byteOrder={byteOrder}
+        frameIndex={frameIndex}
+        region={region}
+        onChange={form.setRegion}
+        style={isWide ? styles.fill : { height: canvasHeight }}
+      />
+      <FrameSlider frameIndex={frameIndex} frameCount={source.frameCount} onChange={onFrameChange}>
+        <IconButton
+          icon="scan-outline"
+          size={20}
+          color="textSecondary"
+          label={text.settings.zoomToRegion}
+          onPress={() => canvasRef.current.showRegion(region)}
+        />
+        <IconButton
+          icon="contract-outline"
+          size={20}
+          color="textSecondary"
+          label={text.settings.zoomOut}
+          onPress={() => canvasRef.current.showRegion(getFullRegion(source))}
+        />
+      </FrameSlider>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

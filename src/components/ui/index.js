@@ -1,0 +1,17 @@
+export { AppMark } from './AppMark';
+export { Badge } from './Badge';
+export { Button, IconButton } from './Button';
+export { Card, ListCard } from './Card';
+export { CheckMark } from './CheckMark';
+export { Icon, IconTile } from './Icon';
+export { Notice } from './Notice';
+export { ProgressBar } from './ProgressBar';
+export { ListRow, RowText, SwitchRow, ValueRow } from './Rows';
+export { Section } from './Section';
+export { SegmentedControl } from './SegmentedControl';
+export { Sheet, SheetHeading } from './Sheet';
+export { Skeleton } from './Skeleton';
+export { Slider } from './Slider';
+export { Text } from './Text';
+export { TextField, ThemedInput } from './TextField';
+export { Touchable } from './Touchable';

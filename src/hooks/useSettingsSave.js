@@ -1,0 +1,54 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { text } from '../i18n';
+import { useServices, useSheetStore, useToastStore } from './useAppState';
+import { useExclusiveAction } from './useExclusiveAction';
+import { usePaidFeatures } from './usePaidFeatures';
+import { useRescoreConfirmation } from './useRescoreConfirmation';
+
+/** Returns `saveSettings()` for the form, and asks before the screen closes with unsaved changes. */
+export function useSettingsSave(review, source, { settings, change, isValid }) {
+  const navigation = useNavigation();
+  const { reviews } = useServices();
+  const { requestRegion } = usePaidFeatures();
+  const confirmRescore = useRescoreConfirmation();
+  const openSheet = useSheetStore(state => state.openSheet);
+  const showToast = useToastStore(state => state.showToast);
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(change !== 'none' || !isValid, async ({ data }) => {
+    const canLeave =
+      isSavedRef.current ||
+      // A finished rescore closes this screen from the Analysis screen above it.
+      !navigation.isFocused() ||
+      (await openSheet('confirmation', {
+        icon: 'arrow-undo-outline',
+        tone: 'danger',
+        title: text.settings.discardTitle,
+        message: text.settings.discardMessage,
+        confirmLabel: text.settings.discard,
+        cancelLabel: text.settings.keepEditing,
+      }));
+    if (canLeave) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const [saveSettings] = useExclusiveAction(async () => {
+    const isConfirmed =
+      (await requestRegion(review, source, settings.region)) &&
+      (change === 'exportOptions' || (await confirmRescore(review, change)));
+    if (!isConfirmed) {
+      return;
+    }
+    if (change === 'rescore') {
+      navigation.navigate('Analysis', { reviewId: review.id, settings });
+      return;
+    }
+    await reviews.saveSettings(review.id, settings);
+    isSavedRef.current = true;
+    showToast(text.settings.saved);
+    navigation.goBack();
+  });
+  return saveSettings;
+}

@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { fitViewport, toggleViewportZoom, zoomViewport } from '../core/region/viewport';
+import { TRANSITION_DURATION } from '../theme';
+
+const TIMING = { duration: TRANSITION_DURATION };
+
+function cropToStageShape({ x, y, w, h }, stage) {
+  const aspectRatio = stage.width / stage.height || 1;
+  const width = Math.min(w, h * aspectRatio);
+  const height = width / aspectRatio;
+  return { x: x + (w - width) / 2, y: y + (h - height) / 2, w: width, h: height };
+}
+
+/**
+ * The zoom and position of a frame in a view of `size`, as a shared value on the UI thread.
+ * It shows `initialRegion` at first and again whenever the view is resized: all of it, or with
+ * `isInitiallyFilled` as much of its middle as fills the view.
+ */
+export function useViewport({ frame, size, padding, initialRegion, isInitiallyFilled = false }) {
+  const { width: frameWidth, height: frameHeight } = frame;
+  const stage = useMemo(
+    () => ({ frame: { width: frameWidth, height: frameHeight }, ...size, padding }),
+    [frameWidth, frameHeight, size, padding],
+  );
+  const getInitialViewport = () =>
+    fitViewport(isInitiallyFilled ? cropToStageShape(initialRegion, stage) : initialRegion, stage);
+  const viewport = useSharedValue(getInitialViewport);
+
+  const resetViewport = useEffectEvent(() => viewport.set(getInitialViewport()));
+  useEffect(() => resetViewport(), [stage]);
+
+  const showRegion = region => viewport.set(withTiming(fitViewport(region, stage), TIMING));
+  return { viewport, stage, showRegion };
+}
+
+/** Returns the pinch and double-tap gestures for one view of the viewport. */
+export function createZoomGestures(viewport, stage) {
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    viewport.set(zoomViewport(viewport.get(), scaleChange, { x: focalX, y: focalY }, stage));
+  });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDistance(24)
+    .onEnd(({ x, y }) => {
+      viewport.set(withTiming(toggleViewportZoom(viewport.get(), { x, y }, stage), TIMING));
+    });
+  return [pinch, doubleTap];
+}

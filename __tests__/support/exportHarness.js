@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
 import { buffer as readStream } from 'node:stream/consumers';
-import { PDFDocument, PDFName, decodePDFRawStream } from 'pdf-lib';
+import { PDFDict, PDFDocument, PDFName, decodePDFRawStream } from 'pdf-lib';
 import { PNG } from 'pngjs';
 import yauzl from 'yauzl';
 import { launchServices } from './serviceHarness';
@@ -75,6 +75,17 @@ function readPageLines(page) {
     const text = glyphs.replace(/\w{4}/g, glyph => characters.get(glyph.toUpperCase()));
     return { text, x: Number(x), y: Number(y) };
   });
+}
+
+/** Returns the bytes of each embedded font. */
+export async function readPdfFonts(pdfBytes) {
+  const { context } = await PDFDocument.load(pdfBytes);
+  return context
+    .enumerateIndirectObjects()
+    .flatMap(
+      ([, object]) => (object instanceof PDFDict && object.lookup(PDFName.of('FontFile2'))) || [],
+    )
+    .map(stream => decodePDFRawStream(stream).decode());
 }
 
 /** Returns `{ lines, text }` for each page. A line is `{ text, x, y }`, from the bottom left. */

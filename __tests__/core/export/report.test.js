@@ -8,7 +8,7 @@ import { createReview } from '../../../src/core/review/review';
 import { rankFrames } from '../../../src/core/scoring/ranking';
 import { createIndices } from '../../../src/utils/math';
 import { START_TICKS } from '../../support/captureBuilder';
-import { readPdfPages } from '../../support/exportHarness';
+import { readPdfFonts, readPdfPages } from '../../support/exportHarness';
 
 const readFont = fileName => readFileSync(join(__dirname, '../../../assets/fonts', fileName));
 const bitmap = { width: 2, height: 2, pixels: Uint8Array.of(0, 80, 160, 240) };
@@ -35,13 +35,15 @@ const SOURCE = {
   dateTimeUtc: `${START_TICKS}`,
 };
 
-async function renderPages({ scores = [4, 10, 9, 8, 1, 7], ...changes } = {}) {
+function renderReport({ scores = [4, 10, 9, 8, 1, 7], ...changes } = {}) {
   const createdAt = new Date();
   const source = { ...SOURCE, frameCount: scores.length, ...changes.source };
   const review = { ...createReview({ source }), byteOrder: 'big', ...changes.review };
   const plan = planExport({ review, source, ranking: rankFrames(scores), createdAt });
-  return readPdfPages(await buildReport(plan, assets, () => {}));
+  return buildReport(plan, assets, () => {});
 }
+
+const renderPages = async changes => readPdfPages(await renderReport(changes));
 
 const ALTERNATING_SELECTION = {
   scores: createIndices(6000).map(index => 1 + (index % 2)),
@@ -137,6 +139,17 @@ describe('buildReport', () => {
     const { characterSet } = fontkit.create(assets.fonts.regular);
     const [page] = await renderPages({ review: { notes: String.fromCodePoint(...characterSet) } });
     expect(page.text).toContain('ABCDEFG');
+  });
+
+  it('embeds the outline of each printed letter intact', async () => {
+    const notes = 'Jackdaws love my big sphinx of quartz: é Σ Ж';
+    const [subsetBytes] = await readPdfFonts(await renderReport({ review: { notes } }));
+    const subset = fontkit.create(subsetBytes);
+    const outlines = createIndices(subset.numGlyphs).map(id => subset.getGlyph(id).path.toSVG());
+    const expectedGlyphs = fontkit.create(assets.fonts.regular).glyphsForString(notes);
+    expect(outlines).toEqual(
+      expect.arrayContaining(expectedGlyphs.map(({ path }) => path.toSVG())),
+    );
   });
 
   it('says so when the best frame was dropped', async () => {

@@ -12,7 +12,7 @@ const FILE_NAMES = [
   'README.txt',
   'SHA256SUMS.txt',
 ];
-const REGION = { x: 5, y: 3, w: 19, h: 11 };
+const REGION = { x: 5, y: 3, w: 19, h: 71 };
 const NOTES = 'He said "Σελήνη" \\ 月 🌕\n'.repeat(150);
 
 const computeSha256 = bytes => createHash('sha256').update(bytes).digest('hex');
@@ -25,7 +25,7 @@ describe('a built export', () => {
 
   beforeAll(async () => {
     app = await launchWithReview(
-      { bitDepth: 12, byteOrder: 'big' },
+      { height: 80, bitDepth: 12, byteOrder: 'big' },
       { keepPercent: 50, region: REGION, cropExport: true, reduceNoise: true },
     );
     await app.reviews.saveNotes(app.reviewId, NOTES);

@@ -4,7 +4,7 @@ import { computePreviewSize } from '../imaging/preview';
 import { isFullRegion } from '../region/region';
 
 /** The report's copy of the best frame is scaled down to this side length. */
-export const REPORT_IMAGE_MAX_SIDE = 1024;
+export const REPORT_IMAGE_MAX_SIDE = 800;
 
 const MAX_CSV_ROW_SIZE = 96;
 /** Covers the fonts, the text files, and the PNG, PDF and ZIP structures. */
@@ -42,20 +42,19 @@ export function estimateTasks(plan) {
   const { bestFrameSize, contactSize, reportSize } = estimateImageSizes(plan);
   const scaleBySize = (durationPerMib, byteCount) => (durationPerMib * byteCount) / MIB;
   const copyDuration = isFullRegion(outputRegion, source)
-    ? scaleBySize(10, outputSize)
-    : scaleBySize(20, outputSize) + 0.001 * keptIndices.length * outputRegion.h;
+    ? scaleBySize(5, outputSize)
+    : scaleBySize(10, outputSize) + 0.0015 * keptIndices.length * outputRegion.h;
   return [
     ['captureContact', 'frames', 300],
     ['copyFrames', 'frames', copyDuration],
     ['readBestFrame', 'previews', scaleBySize(200, bestFrameSize)],
     ['encodeBestFrame', 'previews', scaleBySize(300, bestFrameSize)],
-    ['writeBestFrame', 'previews', scaleBySize(400, bestFrameSize)],
-    ['decodeContact', 'previews', scaleBySize(2000, contactSize)],
-    ['writeContact', 'previews', scaleBySize(700, contactSize)],
-    ['drawReport', 'report', 600],
-    ['writeReport', 'report', scaleBySize(400, reportSize)],
-    ['writeText', 'report', 20 + 0.04 * source.frameCount],
+    ['writeBestFrame', 'previews', scaleBySize(20, bestFrameSize)],
+    ['decodeContact', 'previews', scaleBySize(1400, contactSize)],
+    ['writeContact', 'previews', scaleBySize(300, contactSize)],
+    ['writeReport', 'report', 450 + scaleBySize(150, reportSize)],
+    ['writeText', 'report', 20 + 0.05 * source.frameCount],
     ['writeManifest', 'checksums', scaleBySize(4, outputSize)],
-    ['writeArchive', 'archive', scaleBySize(80, estimateTotalFileSize(plan))],
+    ['writeArchive', 'archive', scaleBySize(70, estimateTotalFileSize(plan))],
   ].map(([name, step, duration]) => ({ name, step, duration }));
 }

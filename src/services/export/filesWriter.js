@@ -1,8 +1,7 @@
+import { sha256 } from 'js-sha256';
 import { EXPORT_FILES } from '../../constants/exportFiles';
-import { MAX_SIDE } from '../../constants/limits';
 import { buildDecisionsCsv } from '../../core/export/decisionsCsv';
-import { REPORT_IMAGE_MAX_SIDE } from '../../core/export/estimates';
-import { convertToGrayBitmap, decodePngAsGray, encodeGrayPng } from '../../core/export/grayBitmap';
+import { decodePngAsGray, encodeGrayPng } from '../../core/export/grayBitmap';
 import { buildManifest } from '../../core/export/manifest';
 import { REPORT_FONT_FILES, buildReport } from '../../core/export/report/report';
 import { buildReviewJson } from '../../core/export/reviewJson';
@@ -10,7 +9,8 @@ import { parseTrailer } from '../../core/ser/timestamps';
 import { exportText } from '../../i18n/exportText';
 import { convertToBytes } from '../../utils/binary';
 import { readBinaryTrailer } from '../captureReader';
-import { writeHashedFile } from './hashedFileWriter';
+import { readFullBestFrame, readReportBestFrame } from './bestFrameReader';
+import { writeBytes } from './bytesWriter';
 import { writeSelectedSer } from './serWriter';
 import { yieldToEventLoop } from './taskRunner';
 
@@ -21,31 +21,34 @@ export async function writeExportFiles(
   { fileStore, previews },
   { plan, directory, contactPngBase64, runTask },
 ) {
-  const { review, source } = plan;
-  const serPath = `${directory}/${EXPORT_FILES.ser.name}`;
+  const getPath = ({ name }) => `${directory}/${name}`;
 
-  async function writeFile({ name }, content, onProgress = () => {}) {
-    const sha256 = await writeHashedFile(fileStore, `${directory}/${name}`, content, onProgress);
-    return { name, bytes: content.length, sha256 };
+  async function writeFile(file, content, onProgress) {
+    await writeBytes(fileStore, getPath(file), content, onProgress);
+    return { name: file.name, bytes: content.length };
   }
 
-  function writeTextFile(file, text, onProgress) {
-    return writeFile(file, new TextEncoder().encode(text), onProgress);
+  async function writeTextFile(file, text) {
+    const content = new TextEncoder().encode(text);
+    return { ...(await writeFile(file, content)), sha256: sha256(content) };
   }
 
-  async function readBestFrame(maxSide) {
-    const grayImage = await previews.readGrayImage({
-      source,
-      byteOrder: review.byteOrder,
-      frameIndex: plan.bestFrameIndex,
-      region: plan.outputRegion,
-      maxSide,
-    });
-    return convertToGrayBitmap(grayImage);
+  // js-sha256 takes 0.4 s per MiB on Hermes, so the large files get the native hash.
+  async function addNativeHash(file) {
+    return { ...file, sha256: await fileStore.hashFile(getPath(file)) };
+  }
+
+  async function writeFrames(timestamps) {
+    await runTask('copyFrames', onProgress =>
+      writeSelectedSer(fileStore, getPath(EXPORT_FILES.ser), { plan, timestamps }, onProgress),
+    );
+    return { name: EXPORT_FILES.ser.name, bytes: plan.outputSize };
   }
 
   async function writeBestFrame() {
-    const bitmap = await runTask('readBestFrame', () => readBestFrame(MAX_SIDE));
+    const bitmap = await runTask('readBestFrame', onProgress =>
+      readFullBestFrame(previews, plan, onProgress),
+    );
     const png = await runTask('encodeBestFrame', () => encodeGrayPng(bitmap));
     return runTask('writeBestFrame', onProgress =>
       writeFile(EXPORT_FILES.bestFrame, png, onProgress),
@@ -57,44 +60,33 @@ export async function writeExportFiles(
     for (const [weight, fileName] of Object.entries(REPORT_FONT_FILES)) {
       fonts[weight] = decodeBase64(await fileStore.readFontBase64(fileName));
     }
-    const bestFrameBitmap = await readBestFrame(REPORT_IMAGE_MAX_SIDE);
+    const bestFrameBitmap = await readReportBestFrame(previews, plan);
     return buildReport(plan, { fonts, bestFrameBitmap, contactBitmap }, fraction => {
       onProgress(fraction);
       return yieldToEventLoop();
     });
   }
 
-  const timestamps = parseTrailer(await readBinaryTrailer(fileStore, source));
-  await runTask('copyFrames', onProgress =>
-    writeSelectedSer(fileStore, serPath, { plan, timestamps }, onProgress),
-  );
-
+  const timestamps = parseTrailer(await readBinaryTrailer(fileStore, plan.source));
+  const serFile = await writeFrames(timestamps);
   const bestFrameFile = await writeBestFrame();
   const contactBitmap = await runTask('decodeContact', () =>
     decodePngAsGray(decodeBase64(contactPngBase64)),
   );
-  const contactFile = await runTask('writeContact', onProgress =>
-    writeFile(EXPORT_FILES.contact, encodeGrayPng(contactBitmap), onProgress),
+  const contactFile = await runTask('writeContact', () =>
+    writeFile(EXPORT_FILES.contact, encodeGrayPng(contactBitmap)),
   );
-
-  const pdf = await runTask('drawReport', onProgress => drawReport(contactBitmap, onProgress));
-  const reportFile = await runTask('writeReport', onProgress =>
-    writeFile(EXPORT_FILES.report, pdf, onProgress),
+  const reportFile = await runTask('writeReport', async onProgress =>
+    writeFile(EXPORT_FILES.report, await drawReport(contactBitmap, onProgress)),
   );
-  const textFiles = await runTask('writeText', async onProgress => [
-    await writeTextFile(
-      EXPORT_FILES.decisions,
-      buildDecisionsCsv(plan.selection, timestamps),
-      onProgress,
-    ),
+  const textFiles = await runTask('writeText', async () => [
+    await writeTextFile(EXPORT_FILES.decisions, buildDecisionsCsv(plan.selection, timestamps)),
     await writeTextFile(EXPORT_FILES.review, buildReviewJson(plan)),
     await writeTextFile(EXPORT_FILES.readme, exportText.formatReadme(plan)),
   ]);
-
   return runTask('writeManifest', async () => {
-    const sha256 = await fileStore.hashFile(serPath);
-    const serFile = { name: EXPORT_FILES.ser.name, bytes: plan.outputSize, sha256 };
-    const files = [serFile, bestFrameFile, contactFile, reportFile, ...textFiles];
+    const binaryFiles = [serFile, bestFrameFile, contactFile, reportFile];
+    const files = [...(await Promise.all(binaryFiles.map(addNativeHash))), ...textFiles];
     return [...files, await writeTextFile(EXPORT_FILES.manifest, buildManifest(files))];
   });
 }

@@ -1,12 +1,12 @@
 import { KIB } from '../../constants/limits';
-import { splitIntoChunks } from '../../core/export/chunks';
+import { CHUNK_SIZE, splitIntoChunks } from '../../core/export/chunks';
 import { groupFrameRanges } from '../../core/export/frameRanges';
 import { isFullRegion } from '../../core/region/region';
 import { patchHeader } from '../../core/ser/header';
 import { getFrameOffset, getFrameSize, getRowSize } from '../../core/ser/layout';
 import { buildTrailer } from '../../core/ser/timestamps';
 import { createIndices } from '../../utils/math';
-import { MAX_READ_SIZE, readBase64Range, readBinaryHeader, readRegionRows } from '../captureReader';
+import { readBase64Range, readBinaryHeader, readRegionRows } from '../captureReader';
 
 /** For smaller frames, a native read and write per frame costs more than decoding their rows. */
 const MIN_UNDECODED_FRAME_SIZE = 32 * KIB;
@@ -18,7 +18,7 @@ const MAX_ROWS_PER_CHUNK = 8192;
 /** Copies runs of whole frames without decoding their base64. */
 function listFrameChunkReaders(fileStore, { source, keptIndices }) {
   return groupFrameRanges(keptIndices).flatMap(({ first, count }) =>
-    splitIntoChunks(count * getFrameSize(source), MAX_READ_SIZE).map(({ offset, length }) => {
+    splitIntoChunks(count * getFrameSize(source), CHUNK_SIZE).map(({ offset, length }) => {
       const position = getFrameOffset(source, first) + offset;
       return () => readBase64Range(fileStore, source.localPath, position, length);
     }),
@@ -30,7 +30,7 @@ function listRowChunkReaders(fileStore, { source, keptIndices, outputRegion: reg
   // Frames are contiguous, so offsets from frame 0 reach every row, and one read can span frames.
   const getSourceRow = outputRow =>
     keptIndices[Math.floor(outputRow / region.h)] * source.height + (outputRow % region.h);
-  const rowsPerChunk = Math.min(MAX_ROWS_PER_CHUNK, Math.floor(MAX_READ_SIZE / getRowSize(source)));
+  const rowsPerChunk = Math.min(MAX_ROWS_PER_CHUNK, Math.floor(CHUNK_SIZE / getRowSize(source)));
   return splitIntoChunks(keptIndices.length * region.h, rowsPerChunk).map(chunk => async () => {
     const rowOffsets = createIndices(chunk.length).map(index => getSourceRow(chunk.offset + index));
     const rows = await readRegionRows(fileStore, source, { frameIndex: 0, region, rowOffsets });

@@ -1,7 +1,7 @@
 import './globalBuffer';
 import JSZip from 'jszip';
-import { splitIntoChunks } from '../../core/export/chunks';
-import { MAX_READ_SIZE, readBase64Range } from '../captureReader';
+import { CHUNK_SIZE, splitIntoChunks } from '../../core/export/chunks';
+import { readBase64Range } from '../captureReader';
 
 const MILLISECONDS_PER_MINUTE = 60 * 1000;
 
@@ -72,7 +72,7 @@ export async function writeZip(fileStore, zipPath, { directory, files, date }, o
   let archivedBytes = 0;
   for (const { name, bytes, stream } of entries) {
     await Promise.race([stream.started, finished]);
-    for (const chunk of splitIntoChunks(bytes, MAX_READ_SIZE)) {
+    for (const chunk of splitIntoChunks(bytes, CHUNK_SIZE)) {
       stream.emit('data', await readChunk(fileStore, `${directory}/${name}`, chunk));
       await writePendingChunks();
       archivedBytes += chunk.length;

@@ -1,3 +1,5 @@
+import { alignGlyphs } from './glyphAlignment';
+
 // Substitutions would change what the user typed, such as "->" into an arrow. pdf-lib ignores
 // glyph positioning, so computing it would only take time.
 const DISABLED_FEATURES = ['calt', 'ccmp', 'frac', 'numr', 'dnom', 'kern', 'mark', 'mkmk'];
@@ -5,7 +7,7 @@ const DISABLED_FEATURES = ['calt', 'ccmp', 'frac', 'numr', 'dnom', 'kern', 'mark
 /** Embeds the glyphs that get used, and returns `{ font, hasGlyph, measureText }`. */
 export async function embedTypeface(pdfDocument, fontBytes) {
   const features = Object.fromEntries(DISABLED_FEATURES.map(feature => [feature, false]));
-  const font = await pdfDocument.embedFont(fontBytes, { subset: true, features });
+  const font = await pdfDocument.embedFont(alignGlyphs(fontBytes), { subset: true, features });
   const codePoints = new Set(font.getCharacterSet());
   const unitWidths = new Map();
 

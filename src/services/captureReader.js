@@ -6,7 +6,7 @@ import { AppError } from '../utils/errors';
 import { createIndices } from '../utils/math';
 
 /** The most bytes one call reads. It bounds memory and the work between two event loop turns. */
-export const MAX_READ_SIZE = 720 * KIB;
+export const MAX_READ_SIZE = 360 * KIB;
 
 /** Reads exactly `length` bytes, or throws. */
 export async function readBase64Range(fileStore, path, position, length) {

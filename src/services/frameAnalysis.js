@@ -9,7 +9,7 @@ import { createIndices } from '../utils/math';
 import { readRegionRows } from './captureReader';
 
 /** Native reads overlap with JavaScript work on the frames that have already arrived. */
-const READ_CONCURRENCY = 4;
+const READ_CONCURRENCY = 2;
 
 export function createFrameAnalysis(fileStore) {
   function mapFrames(source, { frameIndices, region, rowOffsets, signal }, mapRows) {

@@ -14,8 +14,8 @@ export function computeSampleOffsets(length, sampleCount) {
 }
 
 /**
- * Passing charCodeAt itself to map, with the row as `this`, keeps the whole loop in native code.
- * An interpreter runs it two to five times faster than a for loop.
+ * Passing charCodeAt itself to map, with the row as `this`, keeps the whole loop in native code,
+ * which under an interpreter is faster than a for loop or an arrow function.
  */
 function readBytes(row, byteOffsets) {
   return byteOffsets.map(String.prototype.charCodeAt, row);

@@ -37,9 +37,8 @@ Exported:  ${plan.createdAt.toISOString()}
 
 FILES
 
-Selected.ser    The kept frames in their original order, with their pixels
-                unchanged, ${review.includeTimestamps ? 'with' : 'without'} timestamps. Open this file in your
-                stacking program.
+Selected.ser    The kept frames in their original order, pixels unchanged,
+                ${review.includeTimestamps ? 'with' : 'without'} timestamps. Open this in your stacking program.
 best_frame.png  The frame with the highest detail score, kept or not.
 contact.png     The top kept frames by rank, up to six.
 report.pdf      A two-page summary of the capture and the review.

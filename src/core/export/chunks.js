@@ -1,8 +1,8 @@
 import { KIB } from '../../constants/limits';
 import { createIndices } from '../../utils/math';
 
-/** The bytes that an export moves at once: about 20 ms of work on Hermes, and little garbage. */
-export const CHUNK_SIZE = 240 * KIB;
+/** The bytes that an export decodes or encodes at once. Larger strings are collected later. */
+export const CHUNK_SIZE = 90 * KIB;
 
 /** Splits [0, totalLength) into consecutive `{ offset, length }` of at most `maxLength`. */
 export function splitIntoChunks(totalLength, maxLength) {

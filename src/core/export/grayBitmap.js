@@ -6,7 +6,7 @@ import { convertToBytes } from '../../utils/binary';
 
 const GRAYSCALE_COLOR_TYPE = 0;
 
-// Filtering and compression take four times as long on Hermes, and noisy frames barely shrink.
+// Filtering and compression take about four times as long on Hermes.
 const PNG_OPTIONS = {
   colorType: GRAYSCALE_COLOR_TYPE,
   inputColorType: GRAYSCALE_COLOR_TYPE,

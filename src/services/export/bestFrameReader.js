@@ -3,7 +3,7 @@ import { splitIntoChunks } from '../../core/export/chunks';
 import { REPORT_IMAGE_MAX_SIDE } from '../../core/export/estimates';
 import { convertToGrayBitmap } from '../../core/export/grayBitmap';
 
-const ROWS_PER_BAND = 64;
+const ROWS_PER_BAND = 16;
 
 async function readBitmap(previews, { review, source, bestFrameIndex }, region, maxSide) {
   const request = { source, byteOrder: review.byteOrder, frameIndex: bestFrameIndex };

@@ -10,7 +10,7 @@ import { createTaskRunner } from './taskRunner';
 import { writeZip } from './zipWriter';
 
 /** The capture waits for the screen's images without a timeout, so an abort must end the wait. */
-async function captureUnlessAborted(captureContactImage, signal) {
+function captureUnlessAborted(captureContactImage, signal) {
   const aborted = new Promise((_, reject) => {
     signal?.addEventListener('abort', () => reject(new AppError('cancelled')));
   });

@@ -6,19 +6,17 @@ import { patchHeader } from '../../core/ser/header';
 import { getFrameOffset, getFrameSize, getRowSize } from '../../core/ser/layout';
 import { buildTrailer } from '../../core/ser/timestamps';
 import { createIndices } from '../../utils/math';
-import { readBase64Range, readBinaryHeader, readRegionRows } from '../captureReader';
+import { MAX_READ_SIZE, readBase64Range, readBinaryHeader, readRegionRows } from '../captureReader';
 
 /** For smaller frames, a native read and write per frame costs more than decoding their rows. */
 const MIN_UNDECODED_FRAME_SIZE = 32 * KIB;
-/** Bounds the work between two event loop turns when rows are short. */
-const MAX_ROWS_PER_CHUNK = 8192;
 
 // A chunk reader is a function that resolves to the base64 of the next part of the pixel data.
 
 /** Copies runs of whole frames without decoding their base64. */
 function listFrameChunkReaders(fileStore, { source, keptIndices }) {
   return groupFrameRanges(keptIndices).flatMap(({ first, count }) =>
-    splitIntoChunks(count * getFrameSize(source), CHUNK_SIZE).map(({ offset, length }) => {
+    splitIntoChunks(count * getFrameSize(source), MAX_READ_SIZE).map(({ offset, length }) => {
       const position = getFrameOffset(source, first) + offset;
       return () => readBase64Range(fileStore, source.localPath, position, length);
     }),
@@ -30,7 +28,7 @@ function listRowChunkReaders(fileStore, { source, keptIndices, outputRegion: reg
   // Frames are contiguous, so offsets from frame 0 reach every row, and one read can span frames.
   const getSourceRow = outputRow =>
     keptIndices[Math.floor(outputRow / region.h)] * source.height + (outputRow % region.h);
-  const rowsPerChunk = Math.min(MAX_ROWS_PER_CHUNK, Math.floor(CHUNK_SIZE / getRowSize(source)));
+  const rowsPerChunk = Math.floor(CHUNK_SIZE / getRowSize(source));
   return splitIntoChunks(keptIndices.length * region.h, rowsPerChunk).map(chunk => async () => {
     const rowOffsets = createIndices(chunk.length).map(index => getSourceRow(chunk.offset + index));
     const rows = await readRegionRows(fileStore, source, { frameIndex: 0, region, rowOffsets });

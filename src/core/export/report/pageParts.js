@@ -65,7 +65,7 @@ export function drawNotice(canvas, notice, y) {
 
 export function drawImagePanel(canvas, bitmap, { y, height }) {
   const box = { ...CONTENT, y, height };
-  canvas.fillRectangle(box, PAPER_COLORS.imageBackground);
+  canvas.fillRectangle(box, COLORS.frameBackground);
   canvas.drawBitmap(bitmap, box);
 }
 

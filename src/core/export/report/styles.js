@@ -15,7 +15,6 @@ export const PAPER_COLORS = {
   rule: '#D9DCE3',
   tile: '#F4F5F7',
   droppedFrame: '#C3C8D1',
-  imageBackground: '#000000',
 };
 
 const createStyle = (weight, sizes, color) => ({ weight, sizes, color });

@@ -1,4 +1,5 @@
-import { computeSampleOffsets, createRowSampler } from '../ser/pixels';
+import { convertToBinaryString } from '../../utils/binary';
+import { computeSampleOffsets, createRowSampler, getFullScale } from '../ser/pixels';
 
 // A gray image is `{ width, height, rows }`; each row is a binary string of 8-bit pixels.
 
@@ -17,6 +18,11 @@ export function createPreviewRowConverter(pixelFormat, regionWidth, width) {
     return row => row;
   }
   const columnOffsets = computeSampleOffsets(regionWidth, width);
-  const sampleRow = createRowSampler(pixelFormat, columnOffsets, { scaleTo8Bits: true });
-  return row => String.fromCharCode.apply(null, sampleRow(row));
+  const sampleRow = createRowSampler(pixelFormat, columnOffsets, 255 / getFullScale(pixelFormat));
+  // Uint8ClampedArray rounds, and clamps the values above full scale that some programs write.
+  const pixels = new Uint8ClampedArray(width);
+  return row => {
+    sampleRow(row, pixels, 0);
+    return convertToBinaryString(pixels);
+  };
 }

@@ -1,7 +1,9 @@
 import { MIN_SIDE } from '../../constants/limits';
 import { createIndices } from '../../utils/math';
-import { computeSampleOffsets, sampleGrid } from '../ser/pixels';
+import { computeSampleOffsets, getGridRows, sampleGrid } from '../ser/pixels';
 import { expandToRegion } from './region';
+
+// A grid here is an array of rows of pixel values.
 
 const MAX_SAMPLED_FRAME_COUNT = 32;
 const MAX_GRID_SIDE = 256;
@@ -114,7 +116,7 @@ function findPeak(grid, { columns, rows }) {
  * `rows` are the frame's rows at the plan's `rowOffsets`. Moons and stars fall outside the bounds.
  */
 export function locateTarget(rows, pixelFormat, { columnOffsets, rowOffsets }) {
-  const grid = sampleGrid(rows, pixelFormat, columnOffsets);
+  const grid = getGridRows(sampleGrid(rows, pixelFormat, columnOffsets));
   const eroded = erodeGrid(grid);
   const getLevel = (row, column) => eroded[row][column];
   const getDifference = (row, column) => Math.abs(grid[row][column + 1] - grid[row][column]);

@@ -1,4 +1,4 @@
-import { computeSampleOffsets, getFullScale, sampleGrid } from '../ser/pixels';
+import { computeSampleOffsets, getFullScale, getGridRows, sampleGrid } from '../ser/pixels';
 
 const MAX_GRID_SIDE = 96;
 /** Summing 2×2 blocks multiplies values by 4, and [1 2 1] on both axes by another 16. */
@@ -20,14 +20,15 @@ export function computeScoringOffsets(region, reduceNoise) {
 
 /** Population variance of the four-neighbor Laplacian at every `step`-th interior position. */
 export function computeLaplacianVariance(grid, step = 1) {
-  const lastRow = grid.length - 1;
-  const lastColumn = grid[0].length - 1;
+  const rows = getGridRows(grid);
+  const lastRow = grid.height - 1;
+  const lastColumn = grid.width - 1;
   let sum = 0;
   let sumOfSquares = 0;
   for (let row = 1; row < lastRow; row += step) {
-    const above = grid[row - 1];
-    const values = grid[row];
-    const below = grid[row + 1];
+    const above = rows[row - 1];
+    const values = rows[row];
+    const below = rows[row + 1];
     for (let column = 1; column < lastColumn; column += step) {
       const laplacian =
         values[column] * 4 -
@@ -44,20 +45,22 @@ export function computeLaplacianVariance(grid, step = 1) {
 }
 
 /** Sums adjacent pairs in each row, convolves them with [1 2 1] without padding, and transposes. */
-function reduceRows(grid) {
-  const reducedWidth = grid[0].length / 2 - 2;
-  const transposed = Array.from({ length: reducedWidth }, () => new Int32Array(grid.length));
-  grid.forEach((values, row) => {
-    let left = values[0] + values[1];
-    let center = values[2] + values[3];
-    for (let column = 0, index = 4; column < reducedWidth; column++, index += 2) {
+function reduceRows({ width, height, values }) {
+  const reducedWidth = width / 2 - 2;
+  const reduced = new Int32Array(reducedWidth * height);
+  for (let row = 0; row < height; row++) {
+    let index = row * width;
+    let left = values[index] + values[index + 1];
+    let center = values[index + 2] + values[index + 3];
+    index += 4;
+    for (let column = 0; column < reducedWidth; column++, index += 2) {
       const right = values[index] + values[index + 1];
-      transposed[column][row] = left + center * 2 + right;
+      reduced[column * height + row] = left + 2 * center + right;
       left = center;
       center = right;
     }
-  });
-  return transposed;
+  }
+  return { width: height, height: reducedWidth, values: reduced };
 }
 
 /** `rows` are the region's rows at the `rowOffsets` of computeScoringOffsets. */

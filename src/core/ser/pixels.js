@@ -1,3 +1,5 @@
+import { createIndices } from '../../utils/math';
+
 // A row is a binary string of raw SER pixels. A pixel format is `{ bitDepth, byteOrder }`.
 
 export function getFullScale({ bitDepth }) {
@@ -21,42 +23,47 @@ function readBytes(row, byteOffsets) {
   return byteOffsets.map(String.prototype.charCodeAt, row);
 }
 
-function combineBytes(highBytes, lowBytes, gain, values) {
-  const valueCount = values.length;
+function combineBytes(highBytes, lowBytes, gain, output) {
+  const valueCount = highBytes.length;
   for (let index = 0; index < valueCount; index++) {
-    values[index] = (highBytes[index] * 256 + lowBytes[index]) * gain;
+    output[index] = (highBytes[index] * 256 + lowBytes[index]) * gain;
   }
-  return values;
 }
 
 /**
- * Returns a function from a row to its pixel values at `columnOffsets`. `scaleTo8Bits` maps full
- * scale to 255. This is the app's innermost loop.
+ * Returns `sampleRow(row, output, outputOffset)`, which writes the pixel values at `columnOffsets`,
+ * multiplied by `gain`, into the typed array `output`. This is the app's innermost loop.
  */
-export function createRowSampler(pixelFormat, columnOffsets, { scaleTo8Bits = false } = {}) {
-  const { bitDepth, byteOrder } = pixelFormat;
-  if (bitDepth === 8) {
-    return row => readBytes(row, columnOffsets);
-  }
-  const gain = scaleTo8Bits ? 255 / getFullScale(pixelFormat) : 1;
-  // Uint8ClampedArray rounds, and clamps the values above full scale that some programs write.
-  const ValueArray = scaleTo8Bits ? Uint8ClampedArray : Int32Array;
-  if (bitDepth < 8) {
+export function createRowSampler({ bitDepth, byteOrder }, columnOffsets, gain = 1) {
+  if (bitDepth <= 8) {
     // SER version 3 stores depths 1 to 7 in the high bits of the byte.
     const shift = 8 - bitDepth;
-    return row => new ValueArray(readBytes(row, columnOffsets).map(byte => (byte >> shift) * gain));
+    const isByteTheValue = shift === 0 && gain === 1;
+    return (row, output, outputOffset) => {
+      const bytes = readBytes(row, columnOffsets);
+      output.set(isByteTheValue ? bytes : bytes.map(byte => (byte >> shift) * gain), outputOffset);
+    };
   }
   const highByteIndex = byteOrder === 'big' ? 0 : 1;
   const highByteOffsets = columnOffsets.map(offset => 2 * offset + highByteIndex);
   const lowByteOffsets = columnOffsets.map(offset => 2 * offset + 1 - highByteIndex);
-  return row => {
+  return (row, output, outputOffset) => {
     const highBytes = readBytes(row, highByteOffsets);
     const lowBytes = readBytes(row, lowByteOffsets);
-    return combineBytes(highBytes, lowBytes, gain, new ValueArray(columnOffsets.length));
+    combineBytes(highBytes, lowBytes, gain, output.subarray(outputOffset));
   };
 }
 
-/** Returns a grid: for each row, an array of the pixel values at `columnOffsets`. */
+/** Returns the grid `{ width, height, values }` of pixel values at `columnOffsets` in each row. */
 export function sampleGrid(rows, pixelFormat, columnOffsets) {
-  return rows.map(createRowSampler(pixelFormat, columnOffsets));
+  const width = columnOffsets.length;
+  const values = new Int32Array(width * rows.length);
+  const sampleRow = createRowSampler(pixelFormat, columnOffsets);
+  rows.forEach((row, rowIndex) => sampleRow(row, values, rowIndex * width));
+  return { width, height: rows.length, values };
+}
+
+/** Returns a view of each row of a grid, which spares an inner loop the index arithmetic. */
+export function getGridRows({ width, height, values }) {
+  return createIndices(height).map(row => values.subarray(row * width, (row + 1) * width));
 }

@@ -12,6 +12,7 @@ describe('getZipName', () => {
     ['-r', 'r.zip'],
     ['two\nlines', 'two_lines.zip'],
     ['half \uD83C', 'half _.zip'],
+    ['half \uDC00\uDC00', 'half __.zip'],
     ['moon\u202Egnp', 'moon_gnp.zip'],
   ])('converts %j to %j', (reviewName, expected) => {
     expect(getZipName(reviewName)).toBe(expected);

@@ -252,7 +252,6 @@ export const text = {
   export: {
     title: 'Export',
     contactImage: 'The best kept frames',
-    contactLabel: rank => `Rank ${rank}`,
     statuses: {
       notBuilt: 'Ready to build',
       building: 'Building',
@@ -264,10 +263,10 @@ export const text = {
     files: 'In the ZIP',
     exactSize: byteCount => `${formatCount(byteCount)} bytes`,
     fileDetails: {
-      bestFrame: 'The sharpest frame, 8-bit',
-      contact: 'The best six kept frames',
+      bestFrame: 'The sharpest frame',
+      contact: 'The top six kept',
       report: 'A two-page report',
-      decisions: 'Every frame’s score and decision',
+      decisions: 'Scores and decisions',
       review: 'Settings and notes',
       readme: 'What each file is',
       manifest: 'Checksums',
@@ -286,7 +285,7 @@ export const text = {
     shareFile: fileName => `Share ${fileName}`,
     noKeptFrames: 'No frames are kept. Go back and tick at least one.',
     outputTooLarge: (outputSize, keepPercent) =>
-      `${formatBytes(outputSize)} is over the ${OUTPUT_LIMIT} limit. In Settings, keep ${keepPercent}% or less, or crop to the region.`,
+      `${formatBytes(outputSize, { roundsUp: true })} is over the ${OUTPUT_LIMIT} limit. In Settings, keep ${keepPercent}% or less, or crop to the region.`,
     reportTitle: 'Report',
     reportFailed: 'The report can’t be shown here',
     reportFailedMessage: 'Share it to open it in another app, or build the export again.',

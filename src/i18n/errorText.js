@@ -22,7 +22,7 @@ const CAPTURE_RULES = {
   }),
   fileTooLarge: ({ sizeBytes }) => ({
     title: 'File size',
-    message: `This file is ${formatBytes(sizeBytes)}. The limit is ${formatBytes(MAX_CAPTURE_BYTES)}.`,
+    message: `This file is ${formatBytes(sizeBytes, { roundsUp: true })}. The limit is ${formatBytes(MAX_CAPTURE_BYTES)}.`,
     advice: TRIM_ADVICE,
   }),
   notSer: () => ({
@@ -76,7 +76,7 @@ const FAILURES = {
   }),
   storageFull: ({ requiredBytes }) => ({
     title: 'Not enough space',
-    message: `This needs ${formatBytes(requiredBytes)} of free space on this device. Free some up and try again.`,
+    message: `This needs ${formatBytes(requiredBytes, { roundsUp: true })} of free space on this device. Free some up and try again.`,
   }),
   outOfMemory: () => ({
     title: 'Not enough memory',

@@ -13,6 +13,7 @@ export const COLORS = {
   frameBackground: '#000000',
   chartBar: '#4A505C',
   dangerBorder: 'rgba(255, 116, 104, 0.4)',
+  edge: 'rgba(255, 255, 255, 0.08)',
   scrim: 'rgba(0, 0, 0, 0.66)',
   badge: 'rgba(8, 9, 11, 0.82)',
 };

@@ -23,12 +23,13 @@ export const formatPercent = fraction => `${Math.round(fraction * 100)}%`;
 
 export const formatPixelSize = (width, height) => `${width} × ${height} px`;
 
-/** Rounds up, so that a size over a limit never displays as equal to the limit. */
-export function formatBytes(byteCount) {
+/** `roundsUp` keeps a size just over a limit from displaying as equal to the limit. */
+export function formatBytes(byteCount, { roundsUp = false } = {}) {
   const [unitSize, unitName] = BYTE_UNITS.find(([size]) => byteCount >= size) ?? [1, 'B'];
   const value = byteCount / unitSize;
   const precision = unitSize > KIB && value < 100 ? 10 : 1;
-  return `${Math.ceil(value * precision) / precision} ${unitName}`;
+  const round = roundsUp ? Math.ceil : Math.round;
+  return `${round(value * precision) / precision} ${unitName}`;
 }
 
 /** `date` holds the recorded clock reading in its UTC fields, whichever zone that clock was in. */

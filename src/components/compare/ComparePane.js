@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { panViewport, projectRegion } from '../../core/region/viewport';
+import { useSharedValue } from 'react-native-reanimated';
+import { panViewport } from '../../core/region/viewport';
 import { createZoomGestures } from '../../hooks/useViewport';
 import { text } from '../../i18n';
 import { COLORS, RADIUS, SPACING } from '../../theme';
@@ -21,10 +22,7 @@ export function ComparePane({ title, frameResult, preview, region, viewport, sta
     return Gesture.Simultaneous(pan, ...createZoomGestures(viewport, stage));
   }, [viewport, stage]);
 
-  function getOutline() {
-    'worklet';
-    return clipToStage(projectRegion(region, viewport.get()), stage);
-  }
+  const liveRegion = useSharedValue(region);
 
   const { index, rank, relative } = frameResult;
   return (
@@ -50,7 +48,14 @@ export function ComparePane({ title, frameResult, preview, region, viewport, sta
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={title} onLayout={onLayout} style={styles.picture}>
           <ZoomedFrame preview={preview} frame={stage.frame} viewport={viewport} />
-          <ProjectedBox testID="region-outline" getRectangle={getOutline} style={styles.outline} />
+          <ProjectedBox
+            testID="region-outline"
+            liveRegion={liveRegion}
+            viewport={viewport}
+            stage={stage}
+            getBox={clipToStage}
+            style={styles.outline}
+          />
         </View>
       </GestureDetector>
     </View>

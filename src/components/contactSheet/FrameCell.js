@@ -39,6 +39,7 @@ export const FrameCell = memo(function FrameCellView(props) {
             {formatPercent(relative)}
           </Text>
         </View>
+        <View style={styles.edge} />
       </Touchable>
       <Touchable
         role="checkbox"
@@ -61,6 +62,14 @@ export const FrameCell = memo(function FrameCellView(props) {
 
 const styles = StyleSheet.create({
   cell: { borderRadius: RADIUS.sm, backgroundColor: COLORS.surface, overflow: 'hidden' },
+  // Separates a black sky from the screen's background.
+  edge: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+    borderColor: COLORS.edge,
+  },
   badges: {
     position: 'absolute',
     left: SPACING.xs,

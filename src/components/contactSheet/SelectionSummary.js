@@ -10,6 +10,7 @@ import { Card, Text } from '../ui';
 /** `children` is the detail chart. */
 export function SelectionSummary({ review, source, selection, children }) {
   const outputSize = computeOutputSize(source, review, review.keptCount);
+  const isTooLarge = isOutputTooLarge(outputSize);
   const axisLabels = [
     text.contactSheet.best(getRelativeDetail(selection, review.bestFrameIndex)),
     text.contactSheet.cutoff(selection.cutoffDetail),
@@ -24,12 +25,8 @@ export function SelectionSummary({ review, source, selection, children }) {
           </Text>
           {text.contactSheet.keptSummary(source.frameCount, review.keepPercent)}
         </Text>
-        <Text
-          size="detail"
-          weight="bold"
-          color={isOutputTooLarge(outputSize) ? 'danger' : undefined}
-        >
-          {formatBytes(outputSize)}
+        <Text size="detail" weight="bold" color={isTooLarge ? 'danger' : undefined}>
+          {formatBytes(outputSize, { roundsUp: isTooLarge })}
         </Text>
       </View>
       {children}

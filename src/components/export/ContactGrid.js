@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useCallback } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   CONTACT_COLUMN_COUNT,
@@ -15,7 +15,7 @@ import { SteadyImage } from '../frames/SteadyImage';
 import { Text } from '../ui';
 
 // Lengths in pixels of contact.png; the grid scales them to its width.
-const GAP = 6;
+const GAP = 3;
 const CAPTION_HEIGHT = 48;
 const CAPTION_PADDING = 14;
 const FONT_SIZE = 27;
@@ -102,7 +102,7 @@ export function ContactGrid({ ref, review, source, frames, width, onLoad, onErro
 }
 
 const styles = StyleSheet.create({
-  grid: { backgroundColor: COLORS.background },
+  grid: { backgroundColor: COLORS.border },
   cell: { position: 'absolute', backgroundColor: COLORS.surface },
   picture: { flex: 1, backgroundColor: COLORS.frameBackground },
   caption: { flexDirection: 'row', justifyContent: 'space-between' },

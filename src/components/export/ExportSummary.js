@@ -70,8 +70,8 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    borderTopWidth: 2,
-    borderTopColor: COLORS.background,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.border,
   },
   titleLine: {
     flexDirection: 'row',

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   },
   sharpImage: { width: '100%', height: '100%' },
   mark: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
-  copy: { flexShrink: 1, maxWidth: 330, gap: SPACING.sm },
+  copy: { flexShrink: 1, maxWidth: 310, gap: SPACING.sm },
   privacy: {
     flexDirection: 'row',
     alignItems: 'center',

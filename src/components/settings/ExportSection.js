@@ -40,7 +40,7 @@ export function ExportSection({ review, source, form: { settings, change, update
         />
         <ValueRow
           label={labels.outputSize}
-          value={formatBytes(outputSize)}
+          value={formatBytes(outputSize, { roundsUp: isTooLarge })}
           valueColor={isTooLarge ? 'danger' : 'textPrimary'}
         />
       </ListCard>

@@ -1,79 +1,75 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { getHandleBox } from '../../core/region/handles';
-import { projectRegion } from '../../core/region/viewport';
 import { COLORS, RADIUS } from '../../theme';
 import { ProjectedBox, clipToStage } from '../frames/ProjectedBox';
 
 const OUTLINE_WIDTH = 2;
 const CORNER_HANDLE_SIZE = 18;
 const EDGE_HANDLE_SIZE = 14;
+
+function createShadeGetter(side) {
+  return (rectangle, stage) => {
+    'worklet';
+    const { x, y, w, h } = clipToStage(rectangle, stage);
+    const shades = {
+      top: { x: 0, y: 0, w: stage.width, h: y },
+      bottom: { x: 0, y: y + h, w: stage.width, h: stage.height - y - h },
+      left: { x: 0, y, w: x, h },
+      right: { x: x + w, y, w: stage.width - x - w, h },
+    };
+    return shades[side];
+  };
+}
+
+// The outline lies outside the region, so that it hides none of the scored pixels.
+function getOutline(rectangle, stage) {
+  'worklet';
+  const { x, y, w, h } = clipToStage(rectangle, stage);
+  return {
+    x: x - OUTLINE_WIDTH,
+    y: y - OUTLINE_WIDTH,
+    w: w + 2 * OUTLINE_WIDTH,
+    h: h + 2 * OUTLINE_WIDTH,
+  };
+}
+
+function createHandleGetter(sideX, sideY) {
+  const size = sideX !== 0 && sideY !== 0 ? CORNER_HANDLE_SIZE : EDGE_HANDLE_SIZE;
+  return (rectangle, stage) => {
+    'worklet';
+    const { x, y, w, h } = clipToStage(getHandleBox(rectangle), stage);
+    return {
+      x: x + w / 2 + (sideX * (w + OUTLINE_WIDTH) - size) / 2,
+      y: y + h / 2 + (sideY * (h + OUTLINE_WIDTH) - size) / 2,
+      w: size,
+      h: size,
+    };
+  };
+}
+
 const SIDES = [-1, 0, 1];
-const HANDLES = SIDES.flatMap(sideX => SIDES.map(sideY => ({ sideX, sideY }))).filter(
-  ({ sideX, sideY }) => sideX !== 0 || sideY !== 0,
+const SHADE_GETTERS = ['top', 'bottom', 'left', 'right'].map(createShadeGetter);
+const HANDLE_GETTERS = SIDES.flatMap(sideX =>
+  SIDES.filter(sideY => sideX !== 0 || sideY !== 0).map(sideY => createHandleGetter(sideX, sideY)),
 );
 
-/** Dims the frame outside the shared value `liveRegion`, and draws its outline and handles. */
+/** Dims the frame outside the region, and draws its outline and handles. */
 export const RegionOverlay = memo(function RegionOverlayView({ liveRegion, viewport, stage }) {
-  function getRegionBox() {
-    'worklet';
-    return clipToStage(projectRegion(liveRegion.get(), viewport.get()), stage);
-  }
-
-  const createShadeGetter = shadeIndex => () => {
-    'worklet';
-    const { x, y, w, h } = getRegionBox();
-    return [
-      { x: 0, y: 0, w: stage.width, h: y },
-      { x: 0, y: y + h, w: stage.width, h: stage.height - y - h },
-      { x: 0, y, w: x, h },
-      { x: x + w, y, w: stage.width - x - w, h },
-    ][shadeIndex];
-  };
-
-  // The outline lies outside the region, so that it hides none of the scored pixels.
-  function getOutline() {
-    'worklet';
-    const { x, y, w, h } = getRegionBox();
-    return {
-      x: x - OUTLINE_WIDTH,
-      y: y - OUTLINE_WIDTH,
-      w: w + 2 * OUTLINE_WIDTH,
-      h: h + 2 * OUTLINE_WIDTH,
-    };
-  }
-
-  const createHandleGetter =
-    ({ sideX, sideY }) =>
-    () => {
-      'worklet';
-      const projected = projectRegion(liveRegion.get(), viewport.get());
-      const box = clipToStage(getHandleBox(projected), stage);
-      const size = sideX !== 0 && sideY !== 0 ? CORNER_HANDLE_SIZE : EDGE_HANDLE_SIZE;
-      return {
-        x: box.x + (box.w * (sideX + 1)) / 2 + sideX - size / 2,
-        y: box.y + (box.h * (sideY + 1)) / 2 + sideY - size / 2,
-        w: size,
-        h: size,
-      };
-    };
-
+  const boxProps = { liveRegion, viewport, stage };
   return (
     <>
-      {[0, 1, 2, 3].map(shadeIndex => (
-        <ProjectedBox
-          key={shadeIndex}
-          getRectangle={createShadeGetter(shadeIndex)}
-          style={styles.shade}
-        />
+      {SHADE_GETTERS.map((getBox, index) => (
+        <ProjectedBox key={index} getBox={getBox} style={styles.shade} {...boxProps} />
       ))}
-      <ProjectedBox testID="region-outline" getRectangle={getOutline} style={styles.outline} />
-      {HANDLES.map(handle => (
-        <ProjectedBox
-          key={`${handle.sideX},${handle.sideY}`}
-          getRectangle={createHandleGetter(handle)}
-          style={styles.handle}
-        />
+      <ProjectedBox
+        testID="region-outline"
+        getBox={getOutline}
+        style={styles.outline}
+        {...boxProps}
+      />
+      {HANDLE_GETTERS.map((getBox, index) => (
+        <ProjectedBox key={index} getBox={getBox} style={styles.handle} {...boxProps} />
       ))}
     </>
   );

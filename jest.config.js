@@ -13,7 +13,8 @@ const UNTRANSPILED_PACKAGES = [
 const transformIgnorePatterns = [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`];
 
 module.exports = {
-  testTimeout: 30000,
+  maxWorkers: '100%',
+  testTimeout: 60000,
   projects: [
     {
       displayName: 'logic',
@@ -24,6 +25,21 @@ module.exports = {
       displayName: 'platform',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/__tests__/platform/**/*.test.js'],
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/screenSetup.js'],
+      testMatch: ['<rootDir>/__tests__/screens/*.test.js'],
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'e2e',
+      globalSetup: '<rootDir>/e2e/support/globalSetup.mjs',
+      globalTeardown: '<rootDir>/e2e/support/globalTeardown.mjs',
+      testMatch: ['<rootDir>/e2e/*.test.js'],
       transformIgnorePatterns,
     },
   ],

@@ -2,12 +2,25 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
 import { App } from '../../src/App';
 import { createPreviewAdapters } from './previewAdapters';
+import { simulateFontScale } from './simulateFontScale';
 
-const purchaseScenario = new URLSearchParams(location.search).get('purchase') ?? 'locked';
-const adapters = createPreviewAdapters(purchaseScenario);
+const parameters = new URLSearchParams(location.search);
+const adapters = createPreviewAdapters(parameters.get('purchase') ?? 'locked');
+let runningApp = null;
 
-// End-to-end tests and screenshots inject failures through the fakes.
-window.previewAdapters = adapters;
+function launchApp() {
+  runningApp?.unmount();
+  runningApp = AppRegistry.runApplication(appName, {
+    rootTag: document.getElementById('root'),
+    initialProps: { adapters },
+  });
+}
 
-AppRegistry.registerComponent(appName, () => () => <App adapters={adapters} />);
-AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
+if (parameters.has('fontScale')) {
+  simulateFontScale(Number(parameters.get('fontScale')));
+}
+AppRegistry.registerComponent(appName, () => App);
+launchApp();
+
+// Screenshots reach the error states through the fakes.
+window.preview = { adapters, launchApp };

@@ -39,6 +39,12 @@ export default defineConfig(({ mode }) => ({
   plugins: [createBabelPlugin()],
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
+  build: {
+    outDir: '../../build/preview',
+    emptyOutDir: true,
+    minify: false,
+    chunkSizeWarningLimit: Infinity,
+  },
   optimizeDeps: {
     rolldownOptions: {
       plugins: [createBabelPlugin()],

@@ -1,0 +1,47 @@
+const STEP_COUNT = 10;
+
+export const getCenter = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
+
+export const offsetPoint = ({ x, y }, deltaX, deltaY) => ({ x: x + deltaX, y: y + deltaY });
+
+/** Resolves once the page has drawn the result of the last input. */
+export function waitForPaint(page) {
+  return page.evaluate(
+    () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
+/** Moves one finger per `[from, to]` path at the same time, with real touch events. */
+async function moveFingers(page, paths) {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouches = (type, fraction) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: paths.map(([from, to], id) => ({
+        id,
+        ...offsetPoint(from, (to.x - from.x) * fraction, (to.y - from.y) * fraction),
+      })),
+    });
+  await dispatchTouches('touchStart', 0);
+  for (let step = 1; step <= STEP_COUNT; step++) {
+    await dispatchTouches('touchMove', step / STEP_COUNT);
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+  await waitForPaint(page);
+}
+
+export function dragFinger(page, from, deltaX, deltaY) {
+  return moveFingers(page, [[from, offsetPoint(from, deltaX, deltaY)]]);
+}
+
+/** Spreads two fingers vertically about `center`, from `startGap` to `endGap` points apart. */
+export function pinchFingers(page, center, startGap, endGap) {
+  return moveFingers(
+    page,
+    [-0.5, 0.5].map(side => [
+      offsetPoint(center, 0, side * startGap),
+      offsetPoint(center, 0, side * endGap),
+    ]),
+  );
+}

@@ -8,9 +8,10 @@ const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
 const readText = (...segments) => readFileSync(join(PROJECT_DIRECTORY, ...segments), 'utf8');
 
-/** Joins hard-wrapped lines, so that a phone can wrap the paragraphs itself. */
+/** Drops ruled lines and joins hard-wrapped ones, so that a phone can wrap the paragraphs itself. */
 function unwrapParagraphs(text) {
   return text
+    .replace(/^[-=]{4,}\r?$/gm, '')
     .trim()
     .split(/\s*\n\s*\n\s*/)
     .map(paragraph => paragraph.replace(/\s+/g, ' '))

@@ -33,9 +33,9 @@ function AppContent() {
     <ErrorBoundary FallbackComponent={RenderFailure} onError={() => sheet?.close()}>
       <View aria-hidden={sheet !== null} style={styles.root}>
         <RootStack />
+        <ToastHost />
       </View>
       <SheetHost />
-      <ToastHost />
     </ErrorBoundary>
   );
 }

@@ -44,6 +44,13 @@ test('Share original shares the unchanged file under its own name', async () => 
   expect(bytes.equals(buildCapture())).toBe(true);
 });
 
+test('duplicates are numbered', async () => {
+  await chooseMenuAction('Duplicate');
+  await press('More actions for Moon copy');
+  await press('Duplicate');
+  expect(await findButton('Open Moon copy 2')).toBeOnTheScreen();
+});
+
 describe('Rename', () => {
   test('the list shows the new name', async () => {
     await chooseMenuAction('Rename');

@@ -1,11 +1,11 @@
+import './simulateFontScale';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
 import { App } from '../../src/App';
 import { createPreviewAdapters } from './previewAdapters';
-import { simulateFontScale } from './simulateFontScale';
 
-const parameters = new URLSearchParams(location.search);
-const adapters = createPreviewAdapters(parameters.get('purchase') ?? 'locked');
+const purchaseScenario = new URLSearchParams(location.search).get('purchase') ?? 'locked';
+const adapters = createPreviewAdapters(purchaseScenario);
 let runningApp = null;
 
 function launchApp() {
@@ -16,9 +16,6 @@ function launchApp() {
   });
 }
 
-if (parameters.has('fontScale')) {
-  simulateFontScale(Number(parameters.get('fontScale')));
-}
 AppRegistry.registerComponent(appName, () => App);
 launchApp();
 

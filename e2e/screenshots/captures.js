@@ -9,7 +9,7 @@ export function buildPlanetCapture({ width = 640, height = 480, ...options } = {
     const deltaY = (y - height * 0.45) / (0.93 * radius);
     const limb = Math.max(0, 1 - deltaX ** 2 - deltaY ** 2) ** 0.35;
     const bands = 1 + 0.16 * hashToUnit(frameIndex) * Math.cos(11 * deltaY);
-    return Math.round(limb * (150 * bands + 50 * hashToUnit(x, y, frameIndex)));
+    return Math.round(limb * (110 * bands + 120 * hashToUnit(x, y, frameIndex)));
   }
   return buildCapture({ width, height, frameCount: 20, getPixel, ...options });
 }

@@ -102,6 +102,7 @@ async function tourLibrary(page, capture) {
   await releaseCopy();
   await capture('validation-8-bit');
   await analyzeCapture(page);
+  await page.getByText('Noise is driving').waitFor();
   await capture('noise-notice');
   await pressButtons(page, 'Settings', 'Fit target');
   await page.getByText('Mostly noise').waitFor();

@@ -12,10 +12,11 @@ export function useLayout() {
   return {
     /** Tablets and landscape phones, which put controls in a side panel. */
     isWide: width >= MIN_TABLET_WIDTH || width > height,
+    isLandscape: width > height,
     isShort: height < MAX_SHORT_HEIGHT,
     /** Too little width, at the user's text size, for an icon beside every label. */
     isNarrow: width / fontScale < MAX_NARROW_WIDTH,
-    panelWidth: clamp(Math.round(width * 0.4), 280, 380),
+    panelWidth: clamp(Math.round(width * (width > height ? 0.4 : 0.37)), 280, 380),
     fontScale: clamp(fontScale, 1, MAX_FONT_SCALE),
     width,
     height,

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { text } from '../i18n';
-import { useServices, useSheetStore, useToastStore } from './useAppState';
+import { useServices, useSheetStore } from './useAppState';
 import { useExclusiveAction } from './useExclusiveAction';
 import { usePaidFeatures } from './usePaidFeatures';
 import { useRescoreConfirmation } from './useRescoreConfirmation';
@@ -13,7 +13,6 @@ export function useSettingsSave(review, source, { settings, change, isValid }) {
   const { requestRegion } = usePaidFeatures();
   const confirmRescore = useRescoreConfirmation();
   const openSheet = useSheetStore(state => state.openSheet);
-  const showToast = useToastStore(state => state.showToast);
   const isSavedRef = useRef(false);
 
   usePreventRemove(change !== 'none' || !isValid, async ({ data }) => {
@@ -47,7 +46,6 @@ export function useSettingsSave(review, source, { settings, change, isValid }) {
     }
     await reviews.saveSettings(review.id, settings);
     isSavedRef.current = true;
-    showToast(text.settings.saved);
     navigation.goBack();
   });
   return saveSettings;

@@ -12,10 +12,11 @@ import {
 } from '../constants/limits';
 import { formatBytes, formatCount, formatPercent, formatPixelSize } from '../utils/format';
 
-const formatNoun = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+const preventWrapping = phrase => phrase.replaceAll(' ', '\u00a0');
+const formatNoun = (count, noun) => `${formatCount(count)}\u00a0${noun}${count === 1 ? '' : 's'}`;
 const formatFrames = count => formatNoun(count, 'frame');
 const formatRegionSize = ({ w, h }) => formatPixelSize(w, h);
-const formatGrid = ({ width, height }) => `${width} × ${height} samples`;
+const formatGrid = ({ width, height }) => preventWrapping(`${width} × ${height} samples`);
 const OUTPUT_LIMIT = formatBytes(MAX_OUTPUT_BYTES);
 
 export const text = {
@@ -51,7 +52,7 @@ export const text = {
     sampleShort: 'Sample',
     captures: 'Captures',
     reviews: 'Reviews',
-    usage: (used, limit) => `${used} of ${limit}`,
+    usage: (used, limit) => `${preventWrapping(used)} of ${preventWrapping(limit)}`,
     keptOf: frameCount => ` of ${formatCount(frameCount)} kept`,
     notAnalyzed: 'Not analyzed',
     sourceMissing: 'Capture file missing',
@@ -62,7 +63,8 @@ export const text = {
     copyingDetail: 'Craterlet works on its own copy. Your file stays as it is.',
     generating: 'Making the sample',
     generatingDetail: 'A synthetic Moon, with seeing that comes and goes.',
-    copySuffix: ' copy',
+    copySuffix: copyNumber => (copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`),
+    copySuffixPattern: / copy( \d+)?$/,
   },
 
   menu: {
@@ -224,7 +226,6 @@ export const text = {
     tooLarge: keepPercent =>
       `Over the ${OUTPUT_LIMIT} export limit. Keep ${keepPercent}% or less, or crop to a smaller region.`,
     saveAndRescore: 'Save and rescore',
-    saved: 'Settings saved',
     confirmTitle: 'Rescore this review?',
     confirmRescore: 'Every frame is scored and selected again with the new settings.',
     confirmReselect: 'Frames are selected again from the same scores.',

@@ -23,6 +23,8 @@ export function LicensesScreen() {
             <ListRow
               title={name}
               detail={license}
+              aria-expanded={name === expandedName}
+              trailingIcon={name === expandedName ? 'chevron-up' : 'chevron-down'}
               onPress={() => setExpandedName(name === expandedName ? null : name)}
             />
             {name === expandedName && (

@@ -73,8 +73,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.lg,
     borderRadius: RADIUS.lg,
     backgroundColor: COLORS.surface,
-    fontSize: TYPE_SCALE.heading.fontSize,
-    lineHeight: 24,
+    ...TYPE_SCALE.heading,
     verticalAlign: 'top',
   },
   statusLine: {

@@ -18,6 +18,16 @@ import {
 import { text } from '../i18n';
 import { AppError } from '../utils/errors';
 
+function findUnusedCopyName(library, name) {
+  const baseName = name.replace(text.reviews.copySuffixPattern, '');
+  for (let copyNumber = 1; ; copyNumber++) {
+    const copyName = appendNameSuffix(baseName, text.reviews.copySuffix(copyNumber));
+    if (library.reviews.every(review => review.name !== copyName)) {
+      return copyName;
+    }
+  }
+}
+
 export function createReviewService({ fileStore, sharer, storage, scoresFiles }) {
   const getStoredReview = reviewId => getReviewWithSource(storage.getLibrary(), reviewId);
 
@@ -71,7 +81,7 @@ export function createReviewService({ fileStore, sharer, storage, scoresFiles })
     const id = uuid.v4();
     await storage.commitUpdate(library => {
       const { review } = getReviewWithSource(library, reviewId);
-      const name = appendNameSuffix(review.name, text.reviews.copySuffix);
+      const name = findUnusedCopyName(library, review.name);
       const timestamp = new Date().toISOString();
       const copy = { ...review, id, name, createdAt: timestamp, updatedAt: timestamp };
       return addReview(library, copy);

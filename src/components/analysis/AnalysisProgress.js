@@ -3,7 +3,7 @@ import { isFullRegion } from '../../core/region/region';
 import { useLayout } from '../../hooks/useLayout';
 import { PICTURE_SIDE } from '../../hooks/usePreview';
 import { text } from '../../i18n';
-import { RADIUS, SPACING } from '../../theme';
+import { COLORS, RADIUS, SPACING } from '../../theme';
 import { formatCount, formatPercent } from '../../utils/format';
 import { clamp } from '../../utils/math';
 import { FramePicture } from '../frames/FramePicture';
@@ -53,7 +53,13 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
   },
   shortContent: { maxWidth: 760, flexDirection: 'row' },
-  picture: { flexShrink: 1, minWidth: '40%', borderRadius: RADIUS.xl },
+  picture: {
+    flexShrink: 1,
+    minWidth: '40%',
+    borderRadius: RADIUS.xl,
+    borderWidth: 1,
+    borderColor: COLORS.surfaceRaised,
+  },
   shortPicture: { flex: 2 },
   status: { gap: SPACING.md },
   shortStatus: { flex: 3, justifyContent: 'center' },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { panViewport } from '../../core/region/viewport';
+import { useLayout } from '../../hooks/useLayout';
 import { createZoomGestures } from '../../hooks/useViewport';
 import { text } from '../../i18n';
 import { COLORS, RADIUS, SPACING } from '../../theme';
@@ -24,6 +25,7 @@ export function ComparePane({ title, frameResult, preview, region, viewport, sta
 
   const liveRegion = useSharedValue(region);
 
+  const { isNarrow } = useLayout();
   const { index, rank, relative } = frameResult;
   return (
     <View style={styles.pane}>
@@ -32,9 +34,11 @@ export function ComparePane({ title, frameResult, preview, region, viewport, sta
           <Text size="caption" color="textMuted" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
-          <Text size="caption" color="textMuted" numberOfLines={1}>
-            {text.compare.paneRank(rank)}
-          </Text>
+          {!isNarrow && (
+            <Text size="caption" color="textMuted" numberOfLines={1}>
+              {text.compare.paneRank(rank)}
+            </Text>
+          )}
         </View>
         <View style={styles.captionLine}>
           <Text size="heading" weight="bold">

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getFullRegion } from '../../core/region/region';
+import { getFullRegion, isFullRegion } from '../../core/region/region';
 import { getFrameResult } from '../../core/scoring/selection';
 import { useComparison } from '../../hooks/useComparison';
 import { useFrameToggle } from '../../hooks/useFrameToggle';
@@ -29,7 +29,7 @@ export function Comparison({ review, source, selection, initialIndex }) {
     size,
     padding: 0,
     initialRegion: region,
-    isInitiallyFilled: true,
+    isInitiallyFilled: isFullRegion(region, source),
   });
   const chosen = getFrameResult(selection, comparison.chosenIndex);
   const paneProps = { region, viewport, stage };

@@ -63,9 +63,11 @@ export function ContactSheet({ review, source, selection }) {
       {isTablet && <ReviewActionList {...actionProps} />}
     </View>
   );
+  const pageControls = <PageControls page={page} onPageChange={setPageIndex} />;
   const panel = (
     <>
       {isWide && <ScrollBody contentStyle={styles.body}>{controls}</ScrollBody>}
+      {isShort && pageControls}
       <ReviewToolbar hasActions={!isTablet} {...actionProps} />
     </>
   );
@@ -91,7 +93,7 @@ export function ContactSheet({ review, source, selection }) {
           onShowAll={() => setFilter('all')}
         />
       </ScrollBody>
-      <PageControls page={page} onPageChange={setPageIndex} />
+      {!isShort && pageControls}
     </SplitView>
   );
 }

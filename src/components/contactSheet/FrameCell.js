@@ -6,12 +6,14 @@ import { COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../theme';
 import { formatPercent } from '../../utils/format';
 import { FramePicture } from '../frames/FramePicture';
 import { Badge, CheckMark, Icon, Text, Touchable } from '../ui';
-import { CAPTION_HEIGHT } from './gridLayout';
+
+const MIN_WIDTH_FOR_CAPTION_SIZE = 96;
 
 /** Its props are primitives or stable references, so a toggle re-renders only the toggled cell. */
 export const FrameCell = memo(function FrameCellView(props) {
   const { index, relative, rank, keep, manual, source, byteOrder, region } = props;
-  const { cellWidth, pictureHeight, isLocked, onOpen, onToggle } = props;
+  const { cellWidth, pictureHeight, captionHeight, isLocked, onOpen, onToggle } = props;
+  const textSize = cellWidth < MIN_WIDTH_FOR_CAPTION_SIZE ? 'micro' : 'caption';
   return (
     <View style={{ width: cellWidth }}>
       <Touchable
@@ -31,11 +33,11 @@ export const FrameCell = memo(function FrameCellView(props) {
             {manual && <Badge title={text.contactSheet.manualBadge} />}
           </View>
         </FramePicture>
-        <View style={styles.caption}>
-          <Text size="caption" weight="semibold" numberOfLines={1}>
+        <View style={[styles.caption, { minHeight: captionHeight }]}>
+          <Text size={textSize} weight="semibold" numberOfLines={1}>
             {text.common.frameNumber(index)}
           </Text>
-          <Text size="caption" weight="semibold" color={keep ? 'accent' : 'textMuted'}>
+          <Text size={textSize} weight="semibold" color={keep ? 'accent' : 'textMuted'}>
             {formatPercent(relative)}
           </Text>
         </View>
@@ -78,11 +80,10 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   caption: {
-    minHeight: CAPTION_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: SPACING.xs + 1,
+    paddingHorizontal: SPACING.xs + 2,
   },
   toggle: {
     position: 'absolute',

@@ -32,7 +32,7 @@ export function SelectionSummary({ review, source, selection, children }) {
       {children}
       <View style={styles.line}>
         {axisLabels.map(label => (
-          <Text key={label} size="micro" color="textMuted">
+          <Text key={label} size="micro" color="textMuted" style={styles.axisLabel}>
             {label}
           </Text>
         ))}
@@ -45,11 +45,11 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
     paddingHorizontal: 3,
   },
-  kept: { lineHeight: 26 },
+  axisLabel: { flexShrink: 1 },
+  kept: { flex: 1, lineHeight: 26 },
 });

@@ -31,7 +31,7 @@ export function ProgressFooter({ progress, onCancel }) {
     <Footer isRow hasDivider>
       <View style={styles.progress}>
         <View style={styles.progressLabels}>
-          <Text size="detail" color="textSecondary" numberOfLines={1} style={styles.step}>
+          <Text size="detail" color="textSecondary" style={styles.step}>
             {text.export.steps[step]}
           </Text>
           <Text size="detail" weight="bold" color="accent" isNumeric>
@@ -48,7 +48,7 @@ export function ProgressFooter({ progress, onCancel }) {
 export function ShareFooter({ reviewId }) {
   const navigation = useNavigation();
   const { exports } = useServices();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isShort } = useLayout();
   const [shareZip] = useExclusiveAction(anchor => exports.shareZip(reviewId, anchor));
   const [previewPdf] = useExclusiveAction(async () =>
     navigation.navigate('Report', { reviewId, path: await exports.getReportPath(reviewId) }),
@@ -63,7 +63,7 @@ export function ShareFooter({ reviewId }) {
       />
       <Button
         title={text.export.shareZip}
-        icon={isNarrow ? undefined : 'share-outline'}
+        icon={isNarrow || isShort ? undefined : 'share-outline'}
         onPress={shareZip}
         style={styles.action}
       />
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   progress: { flex: 1, justifyContent: 'center', gap: SPACING.sm, marginRight: SPACING.sm },
   progressLabels: { flexDirection: 'row', gap: SPACING.sm },
   step: { flex: 1 },
-  action: { flex: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

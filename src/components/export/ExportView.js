@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/useAppState';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useExport } from '../../hooks/useExport';
 import { describeError, text } from '../../i18n';
-import { Columns, ScrollBody } from '../layout';
+import { DetailView } from '../layout';
 import { ListCard, ListRow } from '../ui';
 import { ContactCapture } from './ContactCapture';
 import { ExportFileList } from './ExportFileList';
@@ -49,40 +49,41 @@ export function ExportView({ review, source, selection }) {
   const serSize = computeOutputSize(source, review, review.keptCount);
   const gridProps = { review, source, frames };
 
+  const buildFooter = (
+    <BuildFooter
+      isBlocked={status === 'blocked'}
+      problem={describeProblem({ review, source, blocker, serSize, error: build.error })}
+      onBuild={build.buildExport}
+    />
+  );
+  const footers = {
+    notBuilt: buildFooter,
+    blocked: buildFooter,
+    building: <ProgressFooter progress={build.progress} onCancel={build.cancelTask} />,
+    built: <ShareFooter reviewId={review.id} />,
+  };
+
   return (
     <>
       {build.captureRequest && <ContactCapture request={build.captureRequest} {...gridProps} />}
-      <ScrollBody>
-        <Columns>
-          <ExportSummary status={status} {...gridProps} />
-          <>
-            <ExportFileList
-              exportRecord={status === 'built' ? build.exportRecord : null}
-              serSize={serSize}
-              onShare={shareFile}
-            />
-            <ListCard>
-              <ListRow
-                icon="archive-outline"
-                title={text.common.shareOriginal}
-                detail={text.common.unchangedFile(source.sizeBytes)}
-                onPress={shareOriginal}
-              />
-            </ListCard>
-          </>
-        </Columns>
-      </ScrollBody>
-      {status === 'building' && (
-        <ProgressFooter progress={build.progress} onCancel={build.cancelTask} />
-      )}
-      {status === 'built' && <ShareFooter reviewId={review.id} />}
-      {(status === 'notBuilt' || status === 'blocked') && (
-        <BuildFooter
-          isBlocked={status === 'blocked'}
-          problem={describeProblem({ review, source, blocker, serSize, error: build.error })}
-          onBuild={build.buildExport}
+      <DetailView
+        picture={<ExportSummary status={status} {...gridProps} />}
+        footer={footers[status]}
+      >
+        <ExportFileList
+          exportRecord={status === 'built' ? build.exportRecord : null}
+          serSize={serSize}
+          onShare={shareFile}
         />
-      )}
+        <ListCard>
+          <ListRow
+            icon="archive-outline"
+            title={text.common.shareOriginal}
+            detail={text.common.unchangedFile(source.sizeBytes)}
+            onPress={shareOriginal}
+          />
+        </ListCard>
+      </DetailView>
     </>
   );
 }

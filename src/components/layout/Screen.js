@@ -6,7 +6,7 @@ import { COLORS, SPACING } from '../../theme';
 const MAX_CONTENT_WIDTH = 1100;
 
 /** Keeps a screen clear of the status bar, the home indicator and any cutout. */
-export function Screen({ children }) {
+export function Screen(viewProps) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const padding = {
     paddingTop: top,
@@ -14,7 +14,7 @@ export function Screen({ children }) {
     paddingBottom: bottom,
     paddingLeft: left,
   };
-  return <View style={[styles.screen, padding]}>{children}</View>;
+  return <View style={[styles.screen, padding]} {...viewProps} />;
 }
 
 export function ScrollBody({ as: Scroller = ScrollView, contentStyle, ...scrollProps }) {
@@ -51,6 +51,27 @@ export function SplitView({ panel, children }) {
       <View style={styles.fill}>{children}</View>
       <View style={isWide && [styles.sidePanel, { width: panelWidth }]}>{panel}</View>
     </View>
+  );
+}
+
+/** A `picture` with its details and `footer`: in a side panel in landscape, and stacked otherwise. */
+export function DetailView({ picture, footer, children }) {
+  const { isLandscape } = useLayout();
+  const details = (
+    <>
+      <ScrollBody>
+        {!isLandscape && picture}
+        {children}
+      </ScrollBody>
+      {footer}
+    </>
+  );
+  return isLandscape ? (
+    <SplitView panel={details}>
+      <ScrollBody>{picture}</ScrollBody>
+    </SplitView>
+  ) : (
+    details
   );
 }
 

@@ -1,3 +1,3 @@
 export { BrandHeader, Header } from './Header';
 export { MessageView } from './MessageView';
-export { Columns, Footer, Screen, ScrollBody, SplitView } from './Screen';
+export { Columns, DetailView, Footer, Screen, ScrollBody, SplitView } from './Screen';

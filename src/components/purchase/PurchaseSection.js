@@ -31,14 +31,12 @@ export function PurchaseSection() {
             onPress={() => openSheet('unlock')}
           />
         )}
-        {!isUnlocked && (
-          <ListRow
-            icon="refresh"
-            title={text.purchase.restore}
-            detail={text.about.restoreDetail}
-            onPress={restorePurchase}
-          />
-        )}
+        <ListRow
+          icon="refresh"
+          title={text.purchase.restore}
+          detail={text.about.restoreDetail}
+          onPress={restorePurchase}
+        />
       </ListCard>
     </Section>
   );

@@ -44,7 +44,7 @@ function PurchaseButton({ status, price, purchase, loadPrice }) {
   ) : (
     <Button
       title={text.purchase.unlock(price)}
-      disabled={status === 'pending'}
+
       onPress={purchase}
     />
   );

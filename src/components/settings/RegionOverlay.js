@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { getHandleBox } from '../../core/region/handles';
+import { getFullRegion } from '../../core/region/region';
 import { COLORS, RADIUS } from '../../theme';
 import { ProjectedBox, clipToStage } from '../frames/ProjectedBox';
 
@@ -57,11 +59,18 @@ const HANDLE_GETTERS = SIDES.flatMap(sideX =>
 /** Dims the frame outside the region, and draws its outline and handles. */
 export const RegionOverlay = memo(function RegionOverlayView({ liveRegion, viewport, stage }) {
   const boxProps = { liveRegion, viewport, stage };
+  const fullRegion = useSharedValue(getFullRegion(stage.frame));
   return (
     <>
       {SHADE_GETTERS.map((getBox, index) => (
         <ProjectedBox key={index} getBox={getBox} style={styles.shade} {...boxProps} />
       ))}
+      <ProjectedBox
+        {...boxProps}
+        liveRegion={fullRegion}
+        getBox={clipToStage}
+        style={styles.frameEdge}
+      />
       <ProjectedBox
         testID="region-outline"
         getBox={getOutline}
@@ -77,6 +86,8 @@ export const RegionOverlay = memo(function RegionOverlayView({ liveRegion, viewp
 
 const styles = StyleSheet.create({
   shade: { backgroundColor: COLORS.scrim },
+  // A black sky would otherwise hide where the frame ends.
+  frameEdge: { borderWidth: 1, borderColor: COLORS.border },
   outline: { borderWidth: OUTLINE_WIDTH, borderColor: COLORS.accent },
   handle: {
     borderRadius: RADIUS.pill,

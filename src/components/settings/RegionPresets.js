@@ -7,9 +7,12 @@ import { text } from '../../i18n';
 import { SPACING } from '../../theme';
 import { Button } from '../ui';
 
+const MIN_PANEL_WIDTH_FOR_ICONS = 360;
+
 export function RegionPresets({ source, settings, onSelect }) {
   const { frameAnalysis } = useServices();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isWide, panelWidth } = useLayout();
+  const hasIcons = !isNarrow && (!isWide || panelWidth >= MIN_PANEL_WIDTH_FOR_ICONS);
   const showToast = useToastStore(state => state.showToast);
   const [fitTarget, isFitting] = useExclusiveAction(async () => {
     const { outcome, region } = await frameAnalysis.findTargetRegion(source, settings);
@@ -44,7 +47,7 @@ export function RegionPresets({ source, settings, onSelect }) {
         <Button
           key={preset.title}
           {...preset}
-          icon={isNarrow ? undefined : icon}
+          icon={hasIcons ? icon : undefined}
           variant="secondary"
           isCompact
           style={styles.preset}

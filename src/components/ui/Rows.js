@@ -6,7 +6,7 @@ import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function RowText({ title, detail, color, detailLineCount }) {
+function RowText({ title, detail, color, detailLineCount }) {
   return (
     <View style={styles.rowText}>
       <Text weight="medium" color={color}>
@@ -22,7 +22,17 @@ export function RowText({ title, detail, color, detailLineCount }) {
 }
 
 /** Without `onPress`, the row only informs. `onPress` receives the row's ref, as a Button's does. */
-export function ListRow({ icon, tone, title, detail, isLocked = false, onPress, style }) {
+export function ListRow({
+  icon,
+  tone,
+  title,
+  detail,
+  isLocked = false,
+  trailingIcon = 'chevron-forward',
+  onPress,
+  style,
+  ...touchableProps
+}) {
   const ref = useRef(null);
   const content = (
     <>
@@ -45,9 +55,10 @@ export function ListRow({ icon, tone, title, detail, isLocked = false, onPress, 
       accessibilityHint={isLocked ? text.common.lockedHint : detail}
       onPress={() => onPress(ref)}
       style={[styles.row, style]}
+      {...touchableProps}
     >
       {content}
-      <Icon name={isLocked ? 'lock-closed' : 'chevron-forward'} size={16} color="textMuted" />
+      <Icon name={isLocked ? 'lock-closed' : trailingIcon} size={16} color="textMuted" />
     </Touchable>
   );
 }

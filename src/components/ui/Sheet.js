@@ -18,6 +18,8 @@ import { IconTile } from './Icon';
 import { Text } from './Text';
 
 const SWIPE_DISMISS_DISTANCE = 32;
+const MIN_HEIGHT_FOR_GRAPHIC = 600;
+const MAX_LARGE_TITLE_LENGTH = 36;
 
 function useAndroidBackButton(onPress) {
   useEffect(() => {
@@ -96,13 +98,15 @@ export function Sheet({ onDismiss, holdsInput = false, children }) {
   );
 }
 
-/** `graphic` replaces the icon. A short window has room for neither. */
+/** `graphic` replaces the icon. A low window has room for neither. */
 export function SheetHeading({ icon, tone, graphic, title, message }) {
-  const { isShort } = useLayout();
+  const { height } = useLayout();
+  const titleSize = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
   return (
     <View style={styles.heading}>
-      {!isShort && (graphic ?? (icon && <IconTile name={icon} tone={tone} size={56} />))}
-      <Text role="heading" size="title" weight="bold" align="center" style={styles.headingText}>
+      {height >= MIN_HEIGHT_FOR_GRAPHIC &&
+        (graphic ?? (icon && <IconTile name={icon} tone={tone} size={56} />))}
+      <Text role="heading" size={titleSize} weight="bold" align="center" style={styles.headingText}>
         {title}
       </Text>
       {message && (

@@ -49,7 +49,7 @@ export function TextField({ title, label = title, errorText, style, ...inputProp
 const TITLE_OVERLAP = 20;
 
 const styles = StyleSheet.create({
-  input: { color: COLORS.textPrimary, fontFamily: FONT_FAMILY.regular, outlineWidth: 0 },
+  input: { color: COLORS.textPrimary, fontFamily: FONT_FAMILY.regular },
   field: { gap: SPACING.xs },
   box: {
     borderWidth: 1,

@@ -6,7 +6,7 @@ export { CheckMark } from './CheckMark';
 export { Icon, IconTile } from './Icon';
 export { Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';
-export { ListRow, RowText, SwitchRow, ValueRow } from './Rows';
+export { ListRow, SwitchRow, ValueRow } from './Rows';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet, SheetHeading } from './Sheet';

@@ -12,7 +12,8 @@ export function createScrubGesture({ trackWidth, inset = 0, onScrub }) {
       .runOnJS(true)
       .activeOffsetX([-4, 4])
       .failOffsetY([-12, 12])
-      .onUpdate(reportPosition),
+      .onUpdate(reportPosition)
+      .onEnd(reportPosition),
     Gesture.Tap().runOnJS(true).maxDistance(12).onStart(reportPosition),
   );
 }

@@ -47,6 +47,7 @@ export function ContactSheet({ review, source, selection }) {
   const onCompare = () => openCompare(firstOtherIndex ?? review.bestFrameIndex);
   const actionProps = { review, source, isLocked, onCompare };
 
+  const notices = <ReviewNotices review={review} source={source} selection={selection} />;
   const controls = (
     <View onLayout={onControlsLayout} style={isTablet ? styles.tabletControls : styles.controls}>
       <SelectionSummary review={review} source={source} selection={selection}>
@@ -58,7 +59,7 @@ export function ContactSheet({ review, source, selection }) {
           onPageChange={setPageIndex}
         />
       </SelectionSummary>
-      <ReviewNotices review={review} source={source} selection={selection} />
+      {!isShort && notices}
       <ViewControls hasLabels={isTablet} />
       {isTablet && <ReviewActionList {...actionProps} />}
     </View>
@@ -80,6 +81,7 @@ export function ContactSheet({ review, source, selection }) {
     <SplitView panel={panel}>
       <ScrollBody onLayout={onBodyLayout} contentStyle={styles.body}>
         {!isWide && controls}
+        {isShort && notices}
         <FrameGrid
           selection={selection}
           frameIndices={page.frameIndices}

@@ -24,7 +24,7 @@ const CELL_WIDTH =
   (CONTACT_IMAGE_SIZE.width - GAP * (CONTACT_COLUMN_COUNT - 1)) / CONTACT_COLUMN_COUNT;
 const CELL_HEIGHT = (CONTACT_IMAGE_SIZE.height - GAP * (ROW_COUNT - 1)) / ROW_COUNT;
 
-function ContactFrame({ frame, request, scale, onLoad, onError }) {
+function ContactFrame({ frame, request, scale, fontSize, onLoad, onError }) {
   const { image, error } = usePreview(request);
   const reportError = useEffectEvent(() => onError?.(error));
   useEffect(() => {
@@ -41,7 +41,7 @@ function ContactFrame({ frame, request, scale, onLoad, onError }) {
   const labelProps = {
     weight: 'semibold',
     allowFontScaling: false,
-    style: { fontSize: FONT_SIZE * scale, lineHeight: CAPTION_HEIGHT * scale },
+    style: { fontSize, lineHeight: CAPTION_HEIGHT * scale },
   };
   return (
     <>
@@ -59,7 +59,16 @@ function ContactFrame({ frame, request, scale, onLoad, onError }) {
 }
 
 /** The labeled 3×2 grid of `frames`, as shown on the Export screen and captured as contact.png. */
-export function ContactGrid({ ref, review, source, frames, width, onLoad, onError }) {
+export function ContactGrid({
+  ref,
+  review,
+  source,
+  frames,
+  width,
+  maxFontSize = FONT_SIZE,
+  onLoad,
+  onError,
+}) {
   const scale = width / CONTACT_IMAGE_SIZE.width;
   const region = getOutputRegion(source, review);
   const { byteOrder } = review;
@@ -90,6 +99,7 @@ export function ContactGrid({ ref, review, source, frames, width, onLoad, onErro
                   maxSide: THUMBNAIL_SIDE,
                 }}
                 scale={scale}
+                fontSize={Math.min(FONT_SIZE * scale, maxFontSize)}
                 onLoad={onLoad}
                 onError={onError}
               />

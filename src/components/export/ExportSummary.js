@@ -3,7 +3,7 @@ import { CONTACT_IMAGE_SIZE } from '../../constants/exportFiles';
 import { computeOutputSize, getOutputRegion } from '../../core/review/output';
 import { useMeasuredSize } from '../../hooks/useLayout';
 import { text } from '../../i18n';
-import { COLORS, RADIUS, SPACING } from '../../theme';
+import { COLORS, RADIUS, SPACING, TYPE_SCALE } from '../../theme';
 import { Icon, Text } from '../ui';
 import { ContactGrid } from './ContactGrid';
 
@@ -32,7 +32,13 @@ export function ExportSummary({ review, source, frames, status }) {
           onLayout={onLayout}
           style={styles.grid}
         >
-          <ContactGrid review={review} source={source} frames={frames} width={size.width || 1} />
+          <ContactGrid
+            review={review}
+            source={source}
+            frames={frames}
+            width={size.width || 1}
+            maxFontSize={TYPE_SCALE.body.fontSize}
+          />
         </View>
       )}
       <View style={styles.summary}>

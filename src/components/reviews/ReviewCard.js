@@ -63,7 +63,7 @@ export function ReviewCard({ reviewId, onOpen, onOpenMenu, style }) {
         <Thumbnail {...entry} />
         <View style={styles.details}>
           <View style={styles.titles}>
-            <Text size="heading" weight="semibold" numberOfLines={1}>
+            <Text size="heading" weight="semibold" numberOfLines={1} ellipsizeMode="middle">
               {review.name}
             </Text>
             <Text size="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">

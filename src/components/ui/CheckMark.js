@@ -15,5 +15,5 @@ export function CheckMark({ isChecked, size = 24 }) {
 const styles = StyleSheet.create({
   mark: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
   checked: { backgroundColor: COLORS.accent },
-  unchecked: { borderWidth: 1.5, borderColor: COLORS.textSecondary, backgroundColor: COLORS.scrim },
+  unchecked: { borderWidth: 2, borderColor: COLORS.textSecondary, backgroundColor: COLORS.scrim },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { getFullRegion } from '../../core/region/region';
+import { useLayout } from '../../hooks/useLayout';
 import { PICTURE_SIDE } from '../../hooks/usePreview';
 import { text } from '../../i18n';
 import { COLORS, RADIUS, SPACING } from '../../theme';
@@ -10,7 +11,8 @@ import { CheckMark, Section, Text, Touchable } from '../ui';
 /** Shows frame 0 in both byte orders. `value` is null until the user chooses. */
 export function ByteOrderPicker({ source, value, onChange }) {
   const region = getFullRegion(source);
-  const aspectRatio = clamp(source.width / source.height, 1, 1.6);
+  const { isShort } = useLayout();
+  const aspectRatio = clamp(source.width / source.height, isShort ? 1.4 : 1, 1.6);
   return (
     <Section title={text.validation.byteOrder}>
       <Text size="detail" color="textSecondary">

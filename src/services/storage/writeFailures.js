@@ -12,9 +12,10 @@ export async function assertFreeSpace(fileStore, byteCount) {
   }
 }
 
-// JavaScript reports a failed allocation as a RangeError, and Android as an OutOfMemoryError.
-const isAllocationFailure = error =>
-  error instanceof RangeError || /out ?of ?memory|failed to allocate/i.test(error.message);
+// Only the message identifies a failed allocation: a RangeError can also be an invalid argument.
+// Hermes and iOS say "cannot allocate", V8 "allocation failed", and Android "OutOfMemoryError" or
+// "failed to allocate".
+const ALLOCATION_FAILURE = /(cannot|failed to) allocate|allocation failed|out ?of ?memory/i;
 
 /**
  * Returns the AppError that explains `error`, raised while writing `byteCount` bytes. Call it before
@@ -24,7 +25,7 @@ export async function explainWriteFailure(fileStore, error, byteCount) {
   if (error instanceof AppError) {
     return error;
   }
-  if (isAllocationFailure(error)) {
+  if (ALLOCATION_FAILURE.test(error.message)) {
     return new AppError('outOfMemory', {}, error);
   }
   const [freeSpace] = await Promise.allSettled([fileStore.getFreeBytes()]);

@@ -2,8 +2,9 @@ import { Buffer } from 'node:buffer';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { waitForNextTask } from './waitForNextTask';
+
+const HASH_CHUNK_SIZE = 256 * 1024;
 
 /** FileStore over a directory, for Node. Like the phone's, it opens the file on every call. */
 export class DiskFileStore {
@@ -59,10 +60,21 @@ export class DiskFileStore {
     await fs.promises.rm(this.resolvePath(path), { recursive: true, force: true });
   }
 
+  /** Reads through one buffer, because the phone's native hash uses no JavaScript memory. */
   async hashFile(path) {
     const hash = createHash('sha256');
-    await pipeline(fs.createReadStream(this.resolvePath(path)), hash);
-    return hash.digest('hex');
+    const buffer = Buffer.alloc(HASH_CHUNK_SIZE);
+    const file = await fs.promises.open(this.resolvePath(path));
+    try {
+      let bytesRead;
+      do {
+        ({ bytesRead } = await file.read(buffer));
+        hash.update(buffer.subarray(0, bytesRead));
+      } while (bytesRead > 0);
+      return hash.digest('hex');
+    } finally {
+      await file.close();
+    }
   }
 
   async getFreeBytes() {

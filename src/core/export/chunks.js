@@ -1,7 +1,10 @@
 import { KIB } from '../../constants/limits';
 import { createIndices } from '../../utils/math';
 
-/** The bytes that an export decodes or encodes at once. Larger strings are collected later. */
+/**
+ * The bytes that an export decodes or encodes at once. Larger chunks need fewer native calls, but
+ * their strings are collected later and exceed the memory target; see docs/export.md.
+ */
 export const CHUNK_SIZE = 90 * KIB;
 
 /** Splits [0, totalLength) into consecutive `{ offset, length }` of at most `maxLength`. */

@@ -1,7 +1,7 @@
 import { sha256 } from 'js-sha256';
 import { EXPORT_FILES } from '../../constants/exportFiles';
 import { buildDecisionsCsv } from '../../core/export/decisionsCsv';
-import { decodePngAsGray, encodeGrayPng } from '../../core/export/grayBitmap';
+import { convertToLuma, decodePng, encodeGrayPng } from '../../core/export/grayBitmap';
 import { buildManifest } from '../../core/export/manifest';
 import { REPORT_FONT_FILES, buildReport } from '../../core/export/report/report';
 import { buildReviewJson } from '../../core/export/reviewJson';
@@ -12,7 +12,7 @@ import { readBinaryTrailer } from '../captureReader';
 import { readFullBestFrame, readReportBestFrame } from './bestFrameReader';
 import { writeBytes } from './bytesWriter';
 import { writeSelectedSer } from './serWriter';
-import { yieldToEventLoop } from './taskRunner';
+import { addYield } from './taskRunner';
 
 const decodeBase64 = base64 => convertToBytes(atob(base64));
 
@@ -49,10 +49,19 @@ export async function writeExportFiles(
     const bitmap = await runTask('readBestFrame', onProgress =>
       readFullBestFrame(previews, plan, onProgress),
     );
-    const png = await runTask('encodeBestFrame', () => encodeGrayPng(bitmap));
+    const png = await runTask('encodeBestFrame', onProgress =>
+      encodeGrayPng(bitmap, addYield(onProgress)),
+    );
     return runTask('writeBestFrame', onProgress =>
       writeFile(EXPORT_FILES.bestFrame, png, onProgress),
     );
+  }
+
+  async function decodeContact() {
+    const image = await runTask('decodeContact', onProgress =>
+      decodePng(decodeBase64(contactPngBase64), addYield(onProgress)),
+    );
+    return runTask('convertContact', () => convertToLuma(image));
   }
 
   async function drawReport(contactBitmap, onProgress) {
@@ -61,20 +70,15 @@ export async function writeExportFiles(
       fonts[weight] = decodeBase64(await fileStore.readFontBase64(fileName));
     }
     const bestFrameBitmap = await readReportBestFrame(previews, plan);
-    return buildReport(plan, { fonts, bestFrameBitmap, contactBitmap }, fraction => {
-      onProgress(fraction);
-      return yieldToEventLoop();
-    });
+    return buildReport(plan, { fonts, bestFrameBitmap, contactBitmap }, addYield(onProgress));
   }
 
   const timestamps = parseTrailer(await readBinaryTrailer(fileStore, plan.source));
   const serFile = await writeFrames(timestamps);
   const bestFrameFile = await writeBestFrame();
-  const contactBitmap = await runTask('decodeContact', () =>
-    decodePngAsGray(decodeBase64(contactPngBase64)),
-  );
-  const contactFile = await runTask('writeContact', () =>
-    writeFile(EXPORT_FILES.contact, encodeGrayPng(contactBitmap)),
+  const contactBitmap = await decodeContact();
+  const contactFile = await runTask('writeContact', async onProgress =>
+    writeFile(EXPORT_FILES.contact, await encodeGrayPng(contactBitmap, addYield(onProgress))),
   );
   const reportFile = await runTask('writeReport', async onProgress =>
     writeFile(EXPORT_FILES.report, await drawReport(contactBitmap, onProgress)),

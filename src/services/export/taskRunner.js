@@ -1,7 +1,15 @@
 import { throwIfAborted } from '../../utils/errors';
 
 /** Lets the screen draw and handle a tap on Cancel. A promise or setImmediate would not. */
-export const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
+const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
+
+/** Wraps `onProgress` for work that makes no native calls, and so would otherwise never yield. */
+export function addYield(onProgress) {
+  return fraction => {
+    onProgress(fraction);
+    return yieldToEventLoop();
+  };
+}
 
 /**
  * Returns `runTask(name, work)` for `tasks`, each `{ name, step, duration }` and run in that order.

@@ -1,6 +1,7 @@
 import './globalBuffer';
 import JSZip from 'jszip';
 import { CHUNK_SIZE, splitIntoChunks } from '../../core/export/chunks';
+import { createEventEmitter } from '../../core/export/eventEmitter';
 import { readBase64Range } from '../captureReader';
 
 const MILLISECONDS_PER_MINUTE = 60 * 1000;
@@ -10,16 +11,9 @@ const ZIP_OPTIONS = { type: 'binarystring', compression: 'STORE', streamFiles: t
 
 /** Returns a readable stream for jszip. `started` resolves when jszip is ready for its data. */
 function createEntryStream() {
-  const listeners = {};
-  const stream = {
-    on(eventName, listener) {
-      listeners[eventName] = listener;
-      return stream;
-    },
-    emit: (eventName, chunk) => listeners[eventName](chunk),
-    // jszip pauses an entry only before its turn, when nothing is emitted anyway.
-    pause() {},
-  };
+  const stream = createEventEmitter();
+  // jszip pauses an entry only before its turn, when nothing is emitted anyway.
+  stream.pause = () => {};
   stream.started = new Promise(resolve => {
     stream.resume = resolve;
   });
@@ -30,9 +24,9 @@ function createEntryStream() {
 const shiftToLocalTime = date =>
   new Date(date.getTime() - date.getTimezoneOffset() * MILLISECONDS_PER_MINUTE);
 
-async function readChunk(fileStore, path, { offset, length }) {
+async function readChunkBase64(fileStore, path, { offset, length }) {
   try {
-    return atob(await readBase64Range(fileStore, path, offset, length));
+    return await readBase64Range(fileStore, path, offset, length);
   } catch (error) {
     // The missing file is one that this export wrote, so the user's capture is not at fault.
     throw error.code === 'sourceMissing' ? error.cause : error;
@@ -62,10 +56,17 @@ export async function writeZip(fileStore, zipPath, { directory, files, date }, o
   });
 
   let zipBytes = 0;
-  async function writePendingChunks() {
+  function appendPendingChunks(encodeBase64) {
     const content = pendingChunks.splice(0).join('');
-    await fileStore.appendBase64(zipPath, btoa(content));
     zipBytes += content.length;
+    return fileStore.appendBase64(zipPath, encodeBase64(content));
+  }
+
+  // Between an entry's headers, jszip's output is its input, whose base64 is already known.
+  function archiveChunk(stream, base64) {
+    const input = atob(base64);
+    stream.emit('data', input);
+    return appendPendingChunks(output => (output === input ? base64 : btoa(output)));
   }
 
   const totalBytes = files.reduce((sum, file) => sum + file.bytes, 0);
@@ -73,14 +74,13 @@ export async function writeZip(fileStore, zipPath, { directory, files, date }, o
   for (const { name, bytes, stream } of entries) {
     await Promise.race([stream.started, finished]);
     for (const chunk of splitIntoChunks(bytes, CHUNK_SIZE)) {
-      stream.emit('data', await readChunk(fileStore, `${directory}/${name}`, chunk));
-      await writePendingChunks();
+      await archiveChunk(stream, await readChunkBase64(fileStore, `${directory}/${name}`, chunk));
       archivedBytes += chunk.length;
       onProgress(archivedBytes / totalBytes);
     }
     stream.emit('end');
   }
   await finished;
-  await writePendingChunks();
+  await appendPendingChunks(btoa);
   return zipBytes;
 }

@@ -26,21 +26,24 @@ async function createDocument({ review, createdAt }) {
  */
 export async function buildReport(plan, { fonts, bestFrameBitmap, contactBitmap }, onProgress) {
   const pdfDocument = await createDocument(plan);
-  const typefaces = {
-    regular: await embedTypeface(pdfDocument, fonts.regular),
-    semiBold: await embedTypeface(pdfDocument, fonts.semiBold),
-  };
   const pageDrawers = [
     canvas => drawSummaryPage(canvas, plan, bestFrameBitmap),
     canvas => drawFramesPage(canvas, plan, contactBitmap),
   ];
-  const stageCount = pageDrawers.length + 2;
-  await onProgress(1 / stageCount);
+  const stageCount = Object.keys(fonts).length + pageDrawers.length + 1;
+  let completedStageCount = 0;
+  const completeStage = () => onProgress(++completedStageCount / stageCount);
+
+  const typefaces = {};
+  for (const [weight, fontBytes] of Object.entries(fonts)) {
+    typefaces[weight] = await embedTypeface(pdfDocument, fontBytes);
+    await completeStage();
+  }
   for (const [pageIndex, drawPage] of pageDrawers.entries()) {
     const canvas = createCanvas(pdfDocument.addPage([PAGE.width, PAGE.height]), typefaces);
     drawPage(canvas);
     drawFooter(canvas, pageIndex + 1, pageDrawers.length);
-    await onProgress((pageIndex + 2) / stageCount);
+    await completeStage();
   }
   return pdfDocument.save();
 }

@@ -31,7 +31,8 @@ function AppContent() {
   }
   return (
     <ErrorBoundary FallbackComponent={RenderFailure} onError={() => sheet?.close()}>
-      <View aria-hidden={sheet !== null} style={styles.root}>
+      {/* Without collapsable, each change of aria-hidden would re-attach the native screens. */}
+      <View collapsable={false} aria-hidden={sheet !== null} style={styles.root}>
         <RootStack />
         <ToastHost />
       </View>

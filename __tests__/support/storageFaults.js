@@ -1,5 +1,5 @@
 /** Sets one `onOperation` hook on both stores. */
-export function observeStorage({ fileStore, keyValueStore }, onOperation) {
+function observeStorage({ fileStore, keyValueStore }, onOperation) {
   fileStore.onOperation = onOperation;
   keyValueStore.onOperation = onOperation;
 }

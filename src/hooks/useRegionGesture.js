@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { findHandle } from '../core/region/handles';
 import { areRegionsEqual, isFullRegion, moveRegion, resizeRegion } from '../core/region/region';
 import { panViewport, projectRegion } from '../core/region/viewport';
-import { createZoomGestures } from './useViewport';
+import { addZoomGestures } from './useViewport';
 
 /** Points a finger travels before a drag starts: under a scroll view's threshold, so it wins. */
 const DRAG_THRESHOLD = 2;
@@ -80,7 +80,7 @@ export function useRegionGesture({ region, viewport, stage, onChange }) {
           updateRegion(continueDrag(drag, { x, y }, viewport.get().scale, stage.frame));
         }
       });
-    return Gesture.Simultaneous(pan, ...createZoomGestures(viewport, stage));
+    return addZoomGestures(pan, viewport, stage);
   }, [activeDrag, liveRegion, reportRegion, stage, viewport]);
 
   return { liveRegion, gesture };

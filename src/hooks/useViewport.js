@@ -35,8 +35,8 @@ export function useViewport({ frame, size, padding, initialRegion, isInitiallyFi
   return { viewport, stage, showRegion };
 }
 
-/** Returns the pinch and double-tap gestures for one view of the viewport. */
-export function createZoomGestures(viewport, stage) {
+/** Adds pinch and double-tap zoom to a view's `pan`. A drag or a pinch never counts as a tap. */
+export function addZoomGestures(pan, viewport, stage) {
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     viewport.set(zoomViewport(viewport.get(), scaleChange, { x: focalX, y: focalY }, stage));
   });
@@ -46,5 +46,5 @@ export function createZoomGestures(viewport, stage) {
     .onEnd(({ x, y }) => {
       viewport.set(withTiming(toggleViewportZoom(viewport.get(), { x, y }, stage), TIMING));
     });
-  return [pinch, doubleTap];
+  return Gesture.Race(Gesture.Simultaneous(pan, pinch), doubleTap);
 }

@@ -37,7 +37,6 @@ export const text = {
     frameCount: formatFrames,
     frameNumber: index => `#${index}`,
     keepFrame: index => `Keep frame ${index}`,
-    regionSize: formatRegionSize,
     cleanupFailed: 'Some leftover files could not be removed yet',
   },
 

@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-import Pdf from 'react-native-pdf';
 import { encodePath, resolvePath } from './paths';
 
 // react-native-pdf percent-decodes the path in JavaScript, and its iOS view decodes it again.
@@ -10,6 +9,8 @@ function getPdfUri(path) {
 
 /** Shows the PDF at a FileStore path. */
 export function PdfViewer({ path, style, onLoad, onError }) {
+  // Metro evaluates a default import at launch, and this library also starts a native module.
+  const Pdf = require('react-native-pdf').default;
   return (
     <Pdf
       source={{ uri: getPdfUri(path) }}

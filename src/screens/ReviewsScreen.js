@@ -28,7 +28,7 @@ export function ReviewsScreen({ navigation }) {
 
   return (
     <>
-      <Screen aria-hidden={activity !== null}>
+      <Screen collapsable={false} aria-hidden={activity !== null}>
         <BrandHeader>
           <IconButton
             icon="information-circle-outline"

@@ -14,6 +14,7 @@ export const COLORS = {
   chartBar: '#4A505C',
   dangerBorder: 'rgba(255, 116, 104, 0.4)',
   edge: 'rgba(255, 255, 255, 0.08)',
+  selection: 'rgba(255, 181, 71, 0.4)',
   scrim: 'rgba(0, 0, 0, 0.66)',
   badge: 'rgba(8, 9, 11, 0.82)',
 };

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToastStore } from '../../hooks/useAppState';
 import { COLORS, RADIUS, SPACING, TRANSITION_DURATION } from '../../theme';
 import { Icon, Text } from '../ui';
@@ -14,12 +15,12 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const toast = useToastStore(state => state.toast);
   const hideToast = useToastStore(state => state.hideToast);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (toast === null) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutId = setTimeout(hideToast, TOAST_DURATION);
     return () => clearTimeout(timeoutId);
   }, [toast, hideToast]);

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { panViewport } from '../../core/region/viewport';
 import { useLayout } from '../../hooks/useLayout';
-import { createZoomGestures } from '../../hooks/useViewport';
+import { addZoomGestures } from '../../hooks/useViewport';
 import { text } from '../../i18n';
 import { COLORS, RADIUS, SPACING } from '../../theme';
 import { formatPercent } from '../../utils/format';
@@ -20,7 +20,7 @@ export function ComparePane({ title, frameResult, preview, region, viewport, sta
       .onChange(({ changeX, changeY }) => {
         viewport.set(panViewport(viewport.get(), changeX, changeY, stage));
       });
-    return Gesture.Simultaneous(pan, ...createZoomGestures(viewport, stage));
+    return addZoomGestures(pan, viewport, stage);
   }, [viewport, stage]);
 
   const liveRegion = useSharedValue(region);

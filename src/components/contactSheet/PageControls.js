@@ -14,7 +14,13 @@ export function PageControls({ page: { pageIndex, pageCount }, onPageChange }) {
         disabled={pageIndex === 0}
         onPress={() => onPageChange(pageIndex - 1)}
       />
-      <Text size="detail" weight="medium" color="textSecondary" isNumeric aria-live="polite">
+      <Text
+        size="detail"
+        weight="medium"
+        color="textSecondary"
+        isNumeric
+        accessibilityLiveRegion="polite"
+      >
         {text.contactSheet.page(pageIndex + 1, pageCount)}
       </Text>
       <IconButton

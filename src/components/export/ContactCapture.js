@@ -43,6 +43,6 @@ export function ContactCapture({ request, frames, ...gridProps }) {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  layer: { position: 'absolute', inset: 0, zIndex: -1, overflow: 'hidden', pointerEvents: 'none' },
   cover: { position: 'absolute', inset: 0, backgroundColor: COLORS.background },
 });

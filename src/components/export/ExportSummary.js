@@ -52,7 +52,7 @@ export function ExportSummary({ review, source, frames, status }) {
               size="detail"
               weight="semibold"
               color={STATUS_ICONS[status].color}
-              aria-live="polite"
+              accessibilityLiveRegion="polite"
             >
               {text.export.statuses[status]}
             </Text>

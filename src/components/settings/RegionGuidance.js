@@ -19,7 +19,12 @@ export function RegionGuidance({ source, settings, frameIndex }) {
   return (
     <View style={styles.guidance}>
       <Icon size={16} {...(STATUS_ICONS[status] ?? WARNING_ICON)} />
-      <Text size="caption" color="textSecondary" aria-live="polite" style={styles.message}>
+      <Text
+        size="caption"
+        color="textSecondary"
+        accessibilityLiveRegion="polite"
+        style={styles.message}
+      >
         {text.settings.guidance[status](getGridSize(settings.region))}
       </Text>
     </View>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACING, TINTS, TOUCH_TARGET } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -12,10 +13,11 @@ const TONE_ICONS = {
 
 /** A compact message, with an optional action. `children` follow the action. */
 export function Notice({ tone = 'accent', message, actionTitle, onAction, children }) {
+  useAnnouncement(message);
   return (
     <View style={[styles.notice, { backgroundColor: TINTS[tone] }]}>
       <Icon name={TONE_ICONS[tone]} size={16} color={tone} />
-      <Text role="alert" aria-live="polite" size="caption" weight="medium" style={styles.message}>
+      <Text role="alert" size="caption" weight="medium" style={styles.message}>
         {message}
       </Text>
       {actionTitle && (

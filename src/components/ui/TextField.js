@@ -1,7 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { COLORS, FONT_FAMILY, MAX_FONT_SCALE, RADIUS, SPACING, TYPE_SCALE } from '../../theme';
 import { Text } from './Text';
+
+// Android paints the selection in this color as given, and iOS makes it translucent itself.
+const SELECTION_COLOR = Platform.OS === 'android' ? COLORS.selection : COLORS.accent;
 
 /** A TextInput in the app's colors and font. */
 export function ThemedInput({ style, ...inputProps }) {
@@ -10,7 +14,9 @@ export function ThemedInput({ style, ...inputProps }) {
       keyboardAppearance="dark"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={COLORS.textMuted}
-      selectionColor={COLORS.accent}
+      selectionColor={SELECTION_COLOR}
+      cursorColor={COLORS.accent}
+      selectionHandleColor={COLORS.accent}
       disableFullscreenUI
       style={[styles.input, style]}
       {...inputProps}
@@ -21,6 +27,7 @@ export function ThemedInput({ style, ...inputProps }) {
 /** The input fills the box, under its `title`, so that the whole box is the touch target. */
 export function TextField({ title, label = title, errorText, style, ...inputProps }) {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorText);
   return (
     <View style={[styles.field, style]}>
       <View style={[styles.box, isFocused && styles.focused, errorText && styles.invalid]}>
@@ -38,7 +45,7 @@ export function TextField({ title, label = title, errorText, style, ...inputProp
         />
       </View>
       {errorText && (
-        <Text role="alert" aria-live="polite" size="caption" color="danger">
+        <Text role="alert" size="caption" color="danger">
           {errorText}
         </Text>
       )}

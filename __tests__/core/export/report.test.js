@@ -156,4 +156,12 @@ describe('buildReport', () => {
     const [page] = await renderPages({ review: { manualDecisions: { kept: [], dropped: [1] } } });
     expect(page.text).toContain('Frame 1 · rank 1 · not kept');
   });
+
+  it.each([
+    [[1], false],
+    [[1, 2], true],
+  ])('draws the detail chart only for several frames: scores %j', async (scores, expected) => {
+    const pages = await renderPages({ scores });
+    expect(pages[1].text.includes('DETAIL THROUGH THE CAPTURE')).toBe(expected);
+  });
 });

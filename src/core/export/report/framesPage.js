@@ -66,6 +66,9 @@ function drawKeptFrames(canvas, { keptIndices }, top) {
 /** Draws page 2. */
 export function drawFramesPage(canvas, plan, contactBitmap) {
   const contactBottom = drawContactImage(canvas, plan, contactBitmap, drawHeader(canvas, plan));
-  const chartBottom = drawDetailChart(canvas, plan, contactBottom + SECTION_GAP);
+  const hasChart = plan.source.frameCount > 1;
+  const chartBottom = hasChart
+    ? drawDetailChart(canvas, plan, contactBottom + SECTION_GAP)
+    : contactBottom;
   drawKeptFrames(canvas, plan, chartBottom + SECTION_GAP);
 }

@@ -55,3 +55,11 @@ test('stepping to the next frame keeps the zoom', async () => {
   await preview.page.getByText('Rank 3 of 14').waitFor();
   expect(await getFramePlacement('Chosen frame')).toEqual(zoomed);
 });
+
+test('resizing the window keeps the zoom', async () => {
+  await pinchFingers(preview.page, await getPaneCenter('Chosen frame'), 80, 200);
+  const zoomed = await getFramePlacement('Chosen frame');
+  await preview.page.setViewportSize({ width: 844, height: 390 });
+  await preview.page.getByText('Both move together').waitFor({ state: 'detached' });
+  expect((await getFramePlacement('Chosen frame')).width).toBe(zoomed.width);
+});

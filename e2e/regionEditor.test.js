@@ -84,3 +84,11 @@ test('zoomed in, an edge moves by one pixel of a 2048×2048 frame', async () => 
   await dragFinger(page, offsetPoint(outline, outline.width, outline.height / 2), 24, 0);
   expect(await readRegion(page)).toEqual({ ...region, w: 9 });
 });
+
+test('a region typed outside the zoomed view is brought into view', async () => {
+  const { page } = await openEditor({ x: 300, y: 300, w: 20, h: 20 });
+  await pressButton(page, 'Zoom to region');
+  await fillRegion(page, { x: 0, y: 0, w: 20, h: 20 });
+  const editor = await getControl(page, 'img', 'Region editor').boundingBox();
+  expect((await getOutline()).x).toBeGreaterThan(editor.x);
+});

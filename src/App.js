@@ -5,9 +5,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { AppFailure, RenderFailure } from './components/app/AppFailure';
+import { DoubleTapGuard } from './components/app/DoubleTapGuard';
 import { SheetHost } from './components/app/SheetHost';
 import { ToastHost } from './components/app/ToastHost';
 import { AppStateContext, useReviewsStore, useSheetStore } from './hooks/useAppState';
+import { useDoubleTapShield } from './hooks/useDoubleTapShield';
 import { useLaunch } from './hooks/useLaunch';
 import { describeError, text } from './i18n';
 import { RootStack } from './navigation/RootStack';
@@ -19,6 +21,7 @@ function AppContent() {
   const loadReviews = useReviewsStore(state => state.loadReviews);
   const sheet = useSheetStore(state => state.sheet);
   useLaunch();
+  useDoubleTapShield(sheet);
 
   if (loadError) {
     return (
@@ -34,9 +37,9 @@ function AppContent() {
       {/* Without collapsable, each change of aria-hidden would re-attach the native screens. */}
       <View collapsable={false} aria-hidden={sheet !== null} style={styles.root}>
         <RootStack />
-        <ToastHost />
       </View>
       <SheetHost />
+      <ToastHost />
     </ErrorBoundary>
   );
 }
@@ -50,7 +53,9 @@ export function App({ adapters, initialMetrics = initialWindowMetrics }) {
         <SafeAreaProvider initialMetrics={initialMetrics}>
           <KeyboardProvider>
             <StatusBar barStyle="light-content" />
-            <AppContent />
+            <DoubleTapGuard>
+              <AppContent />
+            </DoubleTapGuard>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -4,7 +4,7 @@ import Pdf from 'react-native-pdf';
 import { PdfViewer } from '../../src/platform/PdfViewer';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({ CachesDirectoryPath: '/caches' }));
-jest.mock('react-native-pdf', () => jest.fn());
+jest.mock('react-native-pdf', () => ({ __esModule: true, default: jest.fn() }));
 
 const PATH = 'exports/id/100% Mönd #1.pdf';
 

@@ -65,7 +65,7 @@ test('a manual decision survives a restart', async () => {
 
 test('a toggle re-renders only its own cell', async () => {
   const adapters = await openReview(RISING_DETAIL);
-  await waitFor(() => expect(screen.getAllByTestId('frame-image')).toHaveLength(12));
+  await waitFor(() => expect(screen.queryAllByTestId('frame-image').length).toBe(12));
   const usePreview = jest.spyOn(usePreviewModule, 'usePreview');
   await toggleFrame(adapters, 25);
   const renderedIndices = usePreview.mock.calls.map(([request]) => request.frameIndex);

@@ -81,6 +81,16 @@ test('Cancel removes the partial files', async () => {
   expect(listExportPaths(adapters)).toEqual([]);
 });
 
+test('going back during a build asks before stopping it', async () => {
+  const adapters = await openExport();
+  await press('Build export');
+  await findContactImages(5);
+  await press('Back');
+  await press('Stop export');
+  await waitForContactSheet();
+  expect(listExportPaths(adapters)).toEqual([]);
+});
+
 test('a full disk is shown with the space needed', async () => {
   (await openExport()).fileStore.capacityBytes = 20000;
   await press('Build export');

@@ -124,6 +124,14 @@ describe('the unlock sheet', () => {
     expect(await screen.findByText('Chosen frame')).toBeOnTheScreen();
   });
 
+  test('is not needed to learn that a pending purchase completed', async () => {
+    const { entitlements } = await openUnlockSheet('pending');
+    await press(UNLOCK_BUTTON);
+    await press('Not now');
+    await act(async () => entitlements.emitChange(true));
+    expect(screen.getByText('Craterlet is unlocked')).toBeOnTheScreen();
+  });
+
   test('says when there is nothing to restore', async () => {
     await openUnlockSheet();
     await press('Restore purchase');
@@ -151,6 +159,13 @@ describe('after a purchase', () => {
     await restartApp(adapters);
     await press('Open Moon');
     await expectComparisonToOpen();
+  });
+
+  test('a refund closes Compare', async () => {
+    const { entitlements } = await openReview(RISING_DETAIL);
+    await expectComparisonToOpen();
+    await act(async () => entitlements.emitChange(false));
+    expect(await findButton('Next page')).toBeOnTheScreen();
   });
 
   test('a refund found on returning to the app relocks and deletes nothing', async () => {

@@ -83,6 +83,14 @@ describe('Delete', () => {
     expect((await findSharedFile(adapters)).fileName).toBe('Moon.ser');
   });
 
+  test('covers the app until the review is gone', async () => {
+    const { fileStore } = await chooseMenuAction('Delete');
+    fileStore.remove = () => new Promise(() => {});
+    await press('Delete review');
+    expect(getButton('Delete review')).toBeBusy();
+    expect(screen.queryByRole('button', { name: 'Import SER' })).toBeNull();
+  });
+
   test('Cancel deletes nothing', async () => {
     const adapters = await chooseMenuAction('Delete');
     await press('Cancel');

@@ -33,6 +33,8 @@ function expectRegionNear(result, expectedRegion, tolerance = 5) {
 test.each([
   ['a dark sky', () => 0],
   ['a raised background', () => 0.35],
+  ['a sky that brightens to one side', ({ x }) => 0.1 + (0.2 * x) / 512],
+  ['a sky that brightens to a corner', ({ x, y }) => (0.3 * (x + y)) / 896],
   ['hot pixels', ({ x, y }) => Number(hashToUnit(x, y) < 0.005)],
   ['a hot column', ({ x }) => Number(x === 451)],
   ['a hot row', ({ y }) => Number(y === 21)],
@@ -57,6 +59,7 @@ test('a dim planet is found in big-endian 16-bit pixels', async () => {
 
 test.each([
   ['nothing', () => 0],
+  ['only a bright moon', pixel => drawDisc(pixel, { x: 470, y: 40, radius: 6 }, 0.9)],
   ['a faint glow elsewhere', pixel => drawDisc(pixel, { x: 450, y: 60, radius: 40 }, 0.12)],
 ])('frames that show %s are ignored', async (_, getEmptyLevel) => {
   const getLevel = pixel =>
@@ -113,4 +116,8 @@ test.each([
 ])('a %i×%i frame is bounded along its length', async (width, height, center, expectedRegion) => {
   const getLevel = pixel => drawDisc(pixel, { ...center, radius: 100 });
   expectRegionNear(await fitTarget(getLevel, { width, height }), expectedRegion, 10);
+});
+
+test('a sky gradient alone is no target', async () => {
+  expect(await fitTarget(({ x }) => 0.1 + (0.2 * x) / 512)).toEqual({ outcome: 'noTarget' });
 });

@@ -113,7 +113,8 @@ export async function findContactImages(count) {
   const capture = await screen.findByTestId('contact-capture', hidden);
   const listImages = () =>
     capture.findAll(({ type, props }) => type === 'Image' && props.testID === 'frame-image');
-  await waitFor(() => expect(listImages()).toHaveLength(count));
+  // Comparing the number spares each failed poll from printing whole element trees.
+  await waitFor(() => expect(listImages().length).toBe(count));
   return listImages();
 }
 

@@ -31,6 +31,12 @@ async function moveFingers(page, paths) {
   await waitForPaint(page);
 }
 
+export async function doubleTap(page, control) {
+  const { x, y } = getCenter(await control.boundingBox());
+  await page.touchscreen.tap(x, y);
+  await page.touchscreen.tap(x, y);
+}
+
 export function dragFinger(page, from, deltaX, deltaY) {
   return moveFingers(page, [[from, offsetPoint(from, deltaX, deltaY)]]);
 }

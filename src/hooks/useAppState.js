@@ -9,6 +9,7 @@ export const useServices = () => useContext(AppStateContext).services;
 
 export const useToastStore = selector => useStore(useContext(AppStateContext).toastStore, selector);
 export const useSheetStore = selector => useStore(useContext(AppStateContext).sheetStore, selector);
+export const useTapStore = selector => useStore(useContext(AppStateContext).tapStore, selector);
 export const useBrowseStore = selector =>
   useStore(useContext(AppStateContext).browseStore, selector);
 export const useReviewsStore = selector =>

@@ -1,6 +1,7 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { findExport } from '../core/review/library';
-import { AppError } from '../utils/errors';
+import { text } from '../i18n';
 import { useReviewsStore, useServices, useSheetStore } from './useAppState';
 import { useCancellableTask } from './useCancellableTask';
 import { usePaidFeatures } from './usePaidFeatures';
@@ -10,6 +11,8 @@ import { usePaidFeatures } from './usePaidFeatures';
  * settles the request's `resolve` or `reject` with the captured PNG.
  */
 export function useExport(reviewId) {
+  const navigation = useNavigation();
+  const openSheet = useSheetStore(state => state.openSheet);
   const { exports } = useServices();
   const { requestExport } = usePaidFeatures();
   const showError = useSheetStore(state => state.showError);
@@ -21,21 +24,29 @@ export function useExport(reviewId) {
     exports.verifyExport(reviewId).catch(showError);
   }, [exports, reviewId, showError]);
 
-  function captureContactImage(signal) {
-    return new Promise((resolve, reject) => {
-      signal.addEventListener('abort', () => reject(new AppError('cancelled')));
-      setCaptureRequest({ resolve, reject });
-    }).finally(() => setCaptureRequest(null));
-  }
+  usePreventRemove(task.isRunning, async ({ data }) => {
+    const shouldStop = await openSheet('confirmation', {
+      icon: 'stop-circle-outline',
+      tone: 'danger',
+      title: text.export.stopTitle,
+      message: text.export.stopMessage,
+      confirmLabel: text.export.stop,
+      cancelLabel: text.export.keepBuilding,
+    });
+    if (shouldStop) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const captureContactImage = () =>
+    new Promise((resolve, reject) => setCaptureRequest({ resolve, reject }));
 
   async function buildExport() {
     if (await requestExport()) {
-      await startTask(({ signal, onProgress }) =>
-        exports.buildExport(reviewId, {
-          signal,
-          onProgress,
-          captureContactImage: () => captureContactImage(signal),
-        }),
+      await startTask(options =>
+        exports
+          .buildExport(reviewId, { ...options, captureContactImage })
+          .finally(() => setCaptureRequest(null)),
       );
     }
   }

@@ -1,21 +1,21 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { findHandle } from '../core/region/handles';
 import { areRegionsEqual, isFullRegion, moveRegion, resizeRegion } from '../core/region/region';
-import { panViewport, projectRegion } from '../core/region/viewport';
+import { panViewport, projectRegion, revealRegion } from '../core/region/viewport';
 import { addZoomGestures } from './useViewport';
 
-/** Points a finger travels before a drag starts: under a scroll view's threshold, so it wins. */
-const DRAG_THRESHOLD = 2;
+/** Points a finger travels before a drag starts: more than a tap slips, less than starts a scroll. */
+const DRAG_THRESHOLD = 6;
 
 /** Returns the drag that a touch at `point` starts, or null if the touch pans the picture. */
-function startDrag(point, region, viewport, frame) {
+function startDrag(point, region, viewport, stage) {
   'worklet';
-  const handle = findHandle(point, projectRegion(region, viewport));
+  const handle = findHandle(point, projectRegion(region, viewport), stage);
   const isMove = handle !== null && handle.sideX === 0 && handle.sideY === 0;
-  return handle === null || (isMove && isFullRegion(region, frame))
+  return handle === null || (isMove && isFullRegion(region, stage.frame))
     ? null
     : { point, region, handle, isMove };
 }
@@ -47,11 +47,13 @@ export function useRegionGesture({ region, viewport, stage, onChange }) {
   );
 
   // A dragged value comes back through React late, and must not pull the region backward.
-  useEffect(() => {
+  const followRegion = useEffectEvent(() => {
     if (!draggedRegions.current.has(region)) {
       liveRegion.set(region);
+      viewport.set(revealRegion(viewport.get(), region, stage));
     }
-  }, [region, liveRegion]);
+  });
+  useEffect(() => followRegion(), [region]);
 
   const gesture = useMemo(() => {
     function updateRegion(nextRegion) {
@@ -66,15 +68,13 @@ export function useRegionGesture({ region, viewport, stage, onChange }) {
       .minDistance(DRAG_THRESHOLD)
       .averageTouches(true)
       .onBegin(({ x, y }) => {
-        activeDrag.set(startDrag({ x, y }, liveRegion.get(), viewport.get(), stage.frame));
+        activeDrag.set(startDrag({ x, y }, liveRegion.get(), viewport.get(), stage));
       })
       .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
         const drag = activeDrag.get();
         if (drag === null) {
           viewport.set(panViewport(viewport.get(), changeX, changeY, stage));
         } else if (numberOfPointers > 1) {
-          // The first finger of a pinch lands early, and may already have moved the region.
-          updateRegion(drag.region);
           activeDrag.set(null);
         } else {
           updateRegion(continueDrag(drag, { x, y }, viewport.get().scale, stage.frame));

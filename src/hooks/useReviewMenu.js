@@ -20,7 +20,6 @@ export function useReviewMenu({ onDeleted = () => {} } = {}) {
     },
     async delete(reviewId) {
       if (await openSheet('delete', { reviewId })) {
-        await reviews.deleteReview(reviewId);
         showToast(text.menu.deleted);
         onDeleted();
       }

@@ -39,8 +39,9 @@ export function useSettingsForm(review, source) {
     updateSettings({ keepPercent: parseKeepPercentField(fieldText).value ?? settings.keepPercent });
   }
 
+  const parsedRegion = parseRegionFields(regionTexts, source);
   const errors = {
-    ...parseRegionFields(regionTexts, source).errors,
+    ...parsedRegion.errors,
     keepPercent: parseKeepPercentField(keepPercentText).error,
   };
 
@@ -49,6 +50,7 @@ export function useSettingsForm(review, source) {
     regionTexts,
     keepPercentText,
     errors,
+    isRegionValid: parsedRegion.region !== null,
     isValid: !Object.values(errors).some(Boolean),
     change: classifySettingsChange(review, settings),
     updateSettings,

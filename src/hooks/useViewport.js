@@ -1,7 +1,12 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
-import { fitViewport, toggleViewportZoom, zoomViewport } from '../core/region/viewport';
+import {
+  fitViewport,
+  resizeViewport,
+  toggleViewportZoom,
+  zoomViewport,
+} from '../core/region/viewport';
 import { TRANSITION_DURATION } from '../theme';
 
 const TIMING = { duration: TRANSITION_DURATION };
@@ -15,8 +20,8 @@ function cropToStageShape({ x, y, w, h }, stage) {
 
 /**
  * The zoom and position of a frame in a view of `size`, as a shared value on the UI thread.
- * It shows `initialRegion` at first and again whenever the view is resized: all of it, or with
- * `isInitiallyFilled` as much of its middle as fills the view.
+ * It starts on `initialRegion`: all of it, or with `isInitiallyFilled` as much of its middle as
+ * fills the view.
  */
 export function useViewport({ frame, size, padding, initialRegion, isInitiallyFilled = false }) {
   const { width: frameWidth, height: frameHeight } = frame;
@@ -28,11 +33,25 @@ export function useViewport({ frame, size, padding, initialRegion, isInitiallyFi
     fitViewport(isInitiallyFilled ? cropToStageShape(initialRegion, stage) : initialRegion, stage);
   const viewport = useSharedValue(getInitialViewport);
 
-  const resetViewport = useEffectEvent(() => viewport.set(getInitialViewport()));
-  useEffect(() => resetViewport(), [stage]);
+  const previousStageRef = useRef(stage);
+  const adaptToStage = useEffectEvent(() => {
+    const previousStage = previousStageRef.current;
+    previousStageRef.current = stage;
+    viewport.set(
+      previousStage.width === 0
+        ? getInitialViewport()
+        : resizeViewport(viewport.get(), previousStage, stage),
+    );
+  });
+  useEffect(() => adaptToStage(), [stage]);
 
-  const showRegion = region => viewport.set(withTiming(fitViewport(region, stage), TIMING));
-  return { viewport, stage, showRegion };
+  const animateTo = nextViewport => viewport.set(withTiming(nextViewport, TIMING));
+  return {
+    viewport,
+    stage,
+    showRegion: region => animateTo(fitViewport(region, stage)),
+    showInitialView: () => animateTo(getInitialViewport()),
+  };
 }
 
 /** Adds pinch and double-tap zoom to a view's `pan`. A drag or a pinch never counts as a tap. */

@@ -170,7 +170,7 @@ export const text = {
     region: 'Region',
     wholeFrame: 'Whole frame',
     hint: 'Pinch or drag either side. Both move together.',
-    bestHint: 'This is the best frame. Step on to compare another.',
+    bestHint: 'This is the best frame, on both sides.',
     onlyFrameHint: 'This capture has only one frame.',
     previous: 'Previous frame',
     next: 'Next frame',
@@ -196,10 +196,11 @@ export const text = {
     fields: { x: 'X', y: 'Y', w: 'Width', h: 'Height' },
     range: ({ min, max }) => (min === max ? `Must be ${min}` : `Use ${min} to ${max}`),
     guidance: {
+      invalid: () => 'The picture shows the last region that fitted the frame.',
       measuring: grid => `Scored on ${formatGrid(grid)}.`,
       good: grid => `A good size. Scored on ${formatGrid(grid)}.`,
       tooSmall: grid =>
-        `Too small to rank well (${formatGrid(grid)}). Aim for ${RECOMMENDED_REGION_SIDE} px a side.`,
+        `Too small to rank well: a side is under ${MIN_USEFUL_REGION_SIDE} px. Aim for ${RECOMMENDED_REGION_SIDE}. Scored on ${formatGrid(grid)}.`,
       smallFrame: grid =>
         `Frames under ${MIN_USEFUL_REGION_SIDE} px a side are too small to rank well (${formatGrid(grid)}).`,
       noDetail: grid => `No detail here (${formatGrid(grid)}). Move the region onto your target.`,
@@ -280,6 +281,10 @@ export const text = {
       checksums: 'Computing checksums',
       archive: 'Packing the ZIP',
     },
+    stopTitle: 'Stop the export?',
+    stopMessage: 'Leaving this screen stops the build. Your review is not affected.',
+    stop: 'Stop export',
+    keepBuilding: 'Keep building',
     previewPdf: 'Preview PDF',
     shareZip: 'Share ZIP',
     shareFile: fileName => `Share ${fileName}`,

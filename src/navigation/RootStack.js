@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useTapStore } from '../hooks/useAppState';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AnalysisScreen } from '../screens/AnalysisScreen';
 import { CompareScreen } from '../screens/CompareScreen';
@@ -26,6 +27,7 @@ const NO_BACK_SWIPE = { gestureEnabled: false };
 
 export function RootStack() {
   const isMotionReduced = useReducedMotion();
+  const raiseShield = useTapStore(state => state.raiseShield);
   const screenOptions = {
     headerShown: false,
     cardStyle: styles.card,
@@ -34,7 +36,11 @@ export function RootStack() {
     ...(isMotionReduced && { animation: 'none' }),
   };
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={THEME}
+      onStateChange={raiseShield}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Reviews" component={ReviewsScreen} />
         <Stack.Screen name="Validation" component={ValidationScreen} />

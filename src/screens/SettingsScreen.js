@@ -58,7 +58,12 @@ export function SettingsScreen({ route }) {
             errors={form.errors}
             onEdit={form.editRegionField}
           />
-          <RegionGuidance source={source} settings={settings} frameIndex={frameIndex} />
+          <RegionGuidance
+            source={source}
+            settings={settings}
+            frameIndex={frameIndex}
+            isRegionValid={form.isRegionValid}
+          />
           <ListCard>
             <SwitchRow
               title={text.settings.reduceNoise}

@@ -34,7 +34,7 @@ export function createFrameAnalysis(fileStore) {
     });
   }
 
-  /** Returns `{ hasDetail, noiseRatio }` for `settings.region` in one frame. */
+  /** Returns the result of measureRegion for `settings.region` in one frame. */
   async function measureFrame(source, settings, frameIndex) {
     const { region } = settings;
     const rows = await readRegionRows(fileStore, source, { frameIndex, region });

@@ -3,28 +3,58 @@ import { readCachedUnlock, writeCachedUnlock } from '../services/entitlementCach
 
 const TRANSACTION_STATUSES = ['purchasing', 'restoring'];
 
-export function createEntitlementStore({ entitlements, keyValueStore }, onCacheError) {
+export function createEntitlementStore(
+  { entitlements, keyValueStore },
+  { onUnlock, onCacheError },
+) {
   // Counts the store's answers, so that a slow check cannot overwrite a later purchase or refund.
   let answerCount = 0;
+  let cachedValue = false;
+  let hasRestoreFailed = false;
+
+  function updateCache(isUnlocked) {
+    if (isUnlocked !== cachedValue) {
+      cachedValue = isUnlocked;
+      writeCachedUnlock(keyValueStore, isUnlocked).catch(error => {
+        // The stored value is unknown now, so the store's next answer is written again.
+        cachedValue = null;
+        onCacheError(error);
+      });
+    }
+  }
 
   return createStore((set, get) => {
     function applyAnswer(isUnlocked) {
       answerCount++;
-      if (isUnlocked !== get().isUnlocked) {
-        set({ isUnlocked, status: 'idle' });
-        writeCachedUnlock(keyValueStore, isUnlocked).catch(onCacheError);
+      set(isUnlocked ? { isUnlocked, status: 'idle' } : { isUnlocked });
+      updateCache(isUnlocked);
+    }
+
+    function applyChange(isUnlocked) {
+      const isNewlyUnlocked = isUnlocked && !get().isUnlocked;
+      applyAnswer(isUnlocked);
+      if (isNewlyUnlocked) {
+        onUnlock();
       }
     }
 
     async function runTransaction(status, requestOutcome) {
-      if (TRANSACTION_STATUSES.includes(get().status)) {
+      const previousStatus = get().status;
+      if (TRANSACTION_STATUSES.includes(previousStatus)) {
         return;
       }
       set({ status });
       const outcome = await requestOutcome().catch(() => 'unavailable');
-      set({ status: outcome === 'purchased' ? 'idle' : outcome });
-      if (outcome === 'purchased' || outcome === 'notOwned') {
-        applyAnswer(outcome === 'purchased');
+      hasRestoreFailed = status === 'restoring' && outcome === 'unavailable';
+      if (outcome === 'purchased') {
+        applyChange(true);
+      } else if (get().status === status) {
+        // The App Store does not list a purchase that awaits approval.
+        const isStillPending = previousStatus === 'pending' && outcome === 'notOwned';
+        set({ status: isStillPending ? 'pending' : outcome });
+        if (outcome === 'notOwned') {
+          applyChange(false);
+        }
       }
     }
 
@@ -41,6 +71,7 @@ export function createEntitlementStore({ entitlements, keyValueStore }, onCacheE
       async loadCachedState() {
         const isCachedUnlocked = await readCachedUnlock(keyValueStore).catch(() => false);
         if (answerCount === 0) {
+          cachedValue = isCachedUnlocked;
           set({ isUnlocked: isCachedUnlocked });
         }
       },
@@ -54,11 +85,11 @@ export function createEntitlementStore({ entitlements, keyValueStore }, onCacheE
         }
       },
 
-      subscribeToChanges: () => entitlements.addChangeListener(applyAnswer),
+      subscribeToChanges: () => entitlements.addChangeListener(applyChange),
 
       async loadPrice() {
-        const isUndecided = [...TRANSACTION_STATUSES, 'pending'].includes(get().status);
-        if (!isUndecided) {
+        if (![...TRANSACTION_STATUSES, 'pending'].includes(get().status)) {
+          hasRestoreFailed = false;
           set({ status: 'loadingPrice' });
         }
         const price = await entitlements.getPrice().catch(() => null);
@@ -68,6 +99,13 @@ export function createEntitlementStore({ entitlements, keyValueStore }, onCacheE
 
       purchase: () => runTransaction('purchasing', () => entitlements.purchase()),
       restore: () => runTransaction('restoring', () => entitlements.restore()),
+
+      /** Repeats a restore that could not reach the store, and asks for the price again. */
+      retryRequest: () => Promise.all([hasRestoreFailed && get().restore(), get().loadPrice()]),
+
+      /** Lets a new transaction start. The restore still unlocks the app if it finds a purchase. */
+      stopWaitingForRestore: () =>
+        set(({ status }) => ({ status: status === 'restoring' ? 'idle' : status })),
     };
   });
 }

@@ -3,7 +3,7 @@ import { describeError } from '../i18n';
 import { isCancellation } from '../utils/errors';
 
 /** Holds the one open bottom sheet. SheetHost maps its name to a component. */
-export function createSheetStore() {
+export function createSheetStore({ onOpen }) {
   let lastSheetId = 0;
   return createStore((set, get) => ({
     sheet: null,
@@ -11,6 +11,7 @@ export function createSheetStore() {
     /** Resolves to the value that the sheet closes with, or undefined if it is dismissed. */
     openSheet(name, props = {}) {
       get().sheet?.close();
+      onOpen();
       const id = ++lastSheetId;
       return new Promise(resolve => {
         const close = result => {

@@ -5,21 +5,24 @@ import { Button, Sheet, SheetHeading } from '../ui';
 export function ConfirmationSheet({
   confirmLabel,
   cancelLabel = text.common.cancel,
+  isBusy = false,
   onClose,
+  onConfirm = () => onClose(true),
   children,
   ...headingProps
 }) {
   const cancel = () => onClose(false);
   return (
-    <Sheet onDismiss={cancel}>
+    <Sheet onDismiss={isBusy ? undefined : cancel}>
       <SheetHeading {...headingProps} />
       {children}
       <Button
         title={confirmLabel}
         variant={headingProps.tone === 'danger' ? 'danger' : 'primary'}
-        onPress={() => onClose(true)}
+        isBusy={isBusy}
+        onPress={onConfirm}
       />
-      <Button title={cancelLabel} variant="secondary" onPress={cancel} />
+      <Button title={cancelLabel} variant="secondary" disabled={isBusy} onPress={cancel} />
     </Sheet>
   );
 }

@@ -5,7 +5,15 @@ import { SPACING } from '../../theme';
 import { Button, IconButton, Text } from '../ui';
 
 /** One row on a wide window, where the panes need the width more than a side panel does. */
-export function CompareControls({ frameResult, adjacent, hint, onZoom, onStep, onToggle }) {
+export function CompareControls({
+  frameResult,
+  adjacent,
+  hint,
+  onShowRegion,
+  onShowFrame,
+  onStep,
+  onToggle,
+}) {
   const { isWide, isShort } = useLayout();
   const { index, keep } = frameResult;
   const renderStepButton = (icon, label, frameIndex) => (
@@ -19,13 +27,13 @@ export function CompareControls({ frameResult, adjacent, hint, onZoom, onStep, o
       style={styles.stepButton}
     />
   );
-  const renderZoomButton = (icon, title, target) => (
+  const renderZoomButton = (icon, title, onPress) => (
     <Button
       title={title}
       icon={icon}
       variant="secondary"
       isCompact
-      onPress={() => onZoom(target)}
+      onPress={onPress}
       style={styles.wideButton}
     />
   );
@@ -40,8 +48,8 @@ export function CompareControls({ frameResult, adjacent, hint, onZoom, onStep, o
       {isWide && !isShort && hintText}
       <View style={isWide ? styles.wideGroups : styles.groups}>
         <View style={[styles.row, isWide && styles.group]}>
-          {renderZoomButton('scan-outline', text.compare.region, 'region')}
-          {renderZoomButton('expand-outline', text.compare.wholeFrame, 'frame')}
+          {renderZoomButton('scan-outline', text.compare.region, onShowRegion)}
+          {renderZoomButton('expand-outline', text.compare.wholeFrame, onShowFrame)}
         </View>
         {!isWide && hintText}
         <View style={[styles.row, isWide && styles.group]}>

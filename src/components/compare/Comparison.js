@@ -24,7 +24,7 @@ export function Comparison({ review, source, selection, initialIndex }) {
   const toggleFrame = useFrameToggle(review.id);
   const [size, onLayout] = useMeasuredSize();
   const { region } = review;
-  const { viewport, stage, showRegion } = useViewport({
+  const { viewport, stage, showRegion, showInitialView } = useViewport({
     frame: source,
     size,
     padding: 0,
@@ -61,7 +61,8 @@ export function Comparison({ review, source, selection, initialIndex }) {
         frameResult={chosen}
         adjacent={comparison.adjacent}
         hint={getHint(source.frameCount, chosen)}
-        onZoom={target => showRegion(target === 'region' ? region : getFullRegion(source))}
+        onShowRegion={showInitialView}
+        onShowFrame={() => showRegion(getFullRegion(source))}
         onStep={comparison.stepTo}
         onToggle={toggleFrame}
       />

@@ -5,6 +5,7 @@ import {
   findHighestKeepPercent,
 } from '../../core/review/output';
 import { useServices } from '../../hooks/useAppState';
+import { useDoubleTapShield } from '../../hooks/useDoubleTapShield';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useExport } from '../../hooks/useExport';
 import { describeError, text } from '../../i18n';
@@ -46,9 +47,20 @@ export function ExportView({ review, source, selection }) {
   const frames = listContactFrames(selection);
   const blocker = findExportBlocker(source, review);
   const status = getStatus(build, blocker);
+  useDoubleTapShield(status);
   const serSize = computeOutputSize(source, review, review.keptCount);
   const gridProps = { review, source, frames };
 
+  const originalRow = (
+    <ListCard>
+      <ListRow
+        icon="archive-outline"
+        title={text.common.shareOriginal}
+        detail={text.common.unchangedFile(source.sizeBytes)}
+        onPress={shareOriginal}
+      />
+    </ListCard>
+  );
   const buildFooter = (
     <BuildFooter
       isBlocked={status === 'blocked'}
@@ -70,19 +82,13 @@ export function ExportView({ review, source, selection }) {
         picture={<ExportSummary status={status} {...gridProps} />}
         footer={footers[status]}
       >
+        {status === 'blocked' && originalRow}
         <ExportFileList
           exportRecord={status === 'built' ? build.exportRecord : null}
           serSize={serSize}
           onShare={shareFile}
         />
-        <ListCard>
-          <ListRow
-            icon="archive-outline"
-            title={text.common.shareOriginal}
-            detail={text.common.unchangedFile(source.sizeBytes)}
-            onPress={shareOriginal}
-          />
-        </ListCard>
+        {status !== 'blocked' && originalRow}
       </DetailView>
     </>
   );

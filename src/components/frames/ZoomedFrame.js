@@ -1,16 +1,19 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useDebounce } from 'use-debounce';
 import { describeError } from '../../i18n';
-import { COLORS, RADIUS, SPACING } from '../../theme';
+import { COLORS, SPACING } from '../../theme';
 import { Text } from '../ui';
 import { SteadyImage } from './SteadyImage';
 
-/** A frame that loads faster than this shows no activity indicator. */
+/** After this long, the previous frame is dimmed so that it is not taken for the requested one. */
 const INDICATOR_DELAY = 150;
 
 /** Draws a whole-frame `preview` from usePreview through a shared `viewport`. */
 export function ZoomedFrame({ preview, frame, viewport }) {
   const { image, isStale, error } = preview;
+  const [isSlow] = useDebounce(isStale, INDICATOR_DELAY);
+  const isWaiting = isStale && isSlow && !error;
   const { width, height } = frame;
   // The layer is laid out at the frame's pixel size and scaled about its center, because iOS
   // decodes an image at no more than its layout size.
@@ -30,17 +33,13 @@ export function ZoomedFrame({ preview, frame, viewport }) {
       <Animated.View style={[styles.layer, { width, height }, transformStyle]}>
         {image && !error && <SteadyImage image={image} />}
       </Animated.View>
-      <View style={styles.status}>
+      <View style={[styles.status, isWaiting && styles.dimmed]}>
         {error && (
           <Text size="detail" color="textSecondary" align="center">
             {describeError(error).title}
           </Text>
         )}
-        {isStale && !error && (
-          <Animated.View entering={FadeIn.delay(INDICATOR_DELAY)} style={styles.indicator}>
-            <ActivityIndicator color={COLORS.accent} aria-hidden />
-          </Animated.View>
-        )}
+        {isWaiting && <ActivityIndicator color={COLORS.accent} aria-hidden />}
       </View>
     </>
   );
@@ -56,5 +55,5 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     pointerEvents: 'none',
   },
-  indicator: { padding: SPACING.md, borderRadius: RADIUS.pill, backgroundColor: COLORS.badge },
+  dimmed: { backgroundColor: COLORS.scrim },
 });

@@ -34,13 +34,13 @@ function Unlocked({ onClose }) {
   );
 }
 
-function PurchaseButton({ status, price, purchase, loadPrice }) {
+function PurchaseButton({ status, price, purchase, retryRequest }) {
   const busyLabel = text.purchase.busyLabels[status];
   if (busyLabel) {
     return <Button title={busyLabel} variant="secondary" isBusy />;
   }
   return price === null || status === 'unavailable' ? (
-    <Button title={text.common.tryAgain} icon="refresh" onPress={loadPrice} />
+    <Button title={text.common.tryAgain} icon="refresh" onPress={retryRequest} />
   ) : (
     <Button
       title={text.purchase.unlock(price)}
@@ -96,13 +96,14 @@ function Offer({ feature, entitlement, onClose }) {
 
 export function UnlockSheet({ feature = 'compare', onClose }) {
   const entitlement = useEntitlementStore(state => state);
-  const { isUnlocked, loadPrice } = entitlement;
+  const { isUnlocked, status, loadPrice, stopWaitingForRestore } = entitlement;
   useEffect(() => {
     loadPrice();
-  }, [loadPrice]);
+    return stopWaitingForRestore;
+  }, [loadPrice, stopWaitingForRestore]);
   return (
     <Sheet onDismiss={() => onClose()}>
-      {isUnlocked ? (
+      {isUnlocked && status === 'idle' ? (
         <Unlocked onClose={onClose} />
       ) : (
         <Offer feature={feature} entitlement={entitlement} onClose={onClose} />

@@ -12,12 +12,17 @@ function describeDeletion({ source, isSourceMissing }) {
   return source.refCount > 1 ? text.menu.deleteSharedMessage : text.menu.deleteLastMessage;
 }
 
+/** Stays open until the review is gone, so that no screen can be opened on it in the meantime. */
 export function DeleteSheet({ reviewId, onClose }) {
   const { reviews } = useServices();
   const entry = useReview(reviewId);
   const [shareOriginal, isSharing] = useExclusiveAction(anchor =>
     reviews.shareOriginal(reviewId, anchor),
   );
+  const [deleteReview, isDeleting] = useExclusiveAction(async () => {
+    await reviews.deleteReview(reviewId);
+    onClose(true);
+  });
   return (
     <ConfirmationSheet
       icon="trash-outline"
@@ -25,6 +30,8 @@ export function DeleteSheet({ reviewId, onClose }) {
       title={text.menu.deleteTitle(entry.review.name)}
       message={describeDeletion(entry)}
       confirmLabel={text.menu.deleteConfirm}
+      isBusy={isDeleting}
+      onConfirm={deleteReview}
       onClose={onClose}
     >
       {!entry.isSourceMissing && (
@@ -33,6 +40,7 @@ export function DeleteSheet({ reviewId, onClose }) {
           icon="share-outline"
           variant="secondary"
           isBusy={isSharing}
+          disabled={isDeleting}
           onPress={shareOriginal}
         />
       )}

@@ -8,8 +8,10 @@ import { usePreview } from '../../hooks/usePreview';
 import { useRegionGesture } from '../../hooks/useRegionGesture';
 import { useViewport } from '../../hooks/useViewport';
 import { text } from '../../i18n';
-import { COLORS, RADIUS } from '../../theme';
+import { COLORS, RADIUS, SPACING } from '../../theme';
+import { formatPixelSize } from '../../utils/format';
 import { ZoomedFrame } from '../frames/ZoomedFrame';
+import { Badge } from '../ui';
 import { RegionOverlay } from './RegionOverlay';
 
 /** Leaves room to grab a handle at the frame's edge. */
@@ -46,6 +48,7 @@ export function RegionCanvas({ ref, source, byteOrder, frameIndex, region, onCha
         style={[styles.canvas, style]}
       >
         <ZoomedFrame preview={preview} frame={source} viewport={viewport} />
+        <Badge title={formatPixelSize(region.w, region.h)} style={styles.sizeBadge} />
         <RegionOverlay liveRegion={liveRegion} viewport={viewport} stage={stage} />
       </View>
     </GestureDetector>
@@ -53,6 +56,7 @@ export function RegionCanvas({ ref, source, byteOrder, frameIndex, region, onCha
 }
 
 const styles = StyleSheet.create({
+  sizeBadge: { position: 'absolute', zIndex: 1, left: SPACING.xxxl + SPACING.sm, bottom: 0 },
   canvas: {
     borderRadius: RADIUS.lg,
     backgroundColor: COLORS.frameBackground,

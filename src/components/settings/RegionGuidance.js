@@ -8,14 +8,16 @@ import { SPACING } from '../../theme';
 import { Icon, Text } from '../ui';
 
 const STATUS_ICONS = {
+  invalid: { name: 'create-outline', color: 'textMuted' },
   measuring: { name: 'grid-outline', color: 'textMuted' },
   good: { name: 'checkmark-circle', color: 'success' },
 };
 const WARNING_ICON = { name: 'warning', color: 'accent' };
 
-export function RegionGuidance({ source, settings, frameIndex }) {
+export function RegionGuidance({ source, settings, frameIndex, isRegionValid }) {
   const quality = useRegionQuality(source, settings, frameIndex);
-  const status = isRegionTooSmall(getFullRegion(source)) ? 'smallFrame' : quality;
+  const regionStatus = isRegionTooSmall(getFullRegion(source)) ? 'smallFrame' : quality;
+  const status = isRegionValid ? regionStatus : 'invalid';
   return (
     <View style={styles.guidance}>
       <Icon size={16} {...(STATUS_ICONS[status] ?? WARNING_ICON)} />

@@ -36,14 +36,19 @@ function getOutline(rectangle, stage) {
   };
 }
 
+function getHandleOutline(rectangle, stage) {
+  'worklet';
+  return getOutline(getHandleBox(rectangle, stage), stage);
+}
+
 function createHandleGetter(sideX, sideY) {
   const size = sideX !== 0 && sideY !== 0 ? CORNER_HANDLE_SIZE : EDGE_HANDLE_SIZE;
   return (rectangle, stage) => {
     'worklet';
-    const { x, y, w, h } = clipToStage(getHandleBox(rectangle), stage);
+    const { x, y, w, h } = getHandleOutline(rectangle, stage);
     return {
-      x: x + w / 2 + (sideX * (w + OUTLINE_WIDTH) - size) / 2,
-      y: y + h / 2 + (sideY * (h + OUTLINE_WIDTH) - size) / 2,
+      x: x + w / 2 + (sideX * (w - OUTLINE_WIDTH) - size) / 2,
+      y: y + h / 2 + (sideY * (h - OUTLINE_WIDTH) - size) / 2,
       w: size,
       h: size,
     };
@@ -71,6 +76,7 @@ export const RegionOverlay = memo(function RegionOverlayView({ liveRegion, viewp
         getBox={clipToStage}
         style={styles.frameEdge}
       />
+      <ProjectedBox getBox={getHandleOutline} style={styles.handleOutline} {...boxProps} />
       <ProjectedBox
         testID="region-outline"
         getBox={getOutline}
@@ -88,6 +94,8 @@ const styles = StyleSheet.create({
   shade: { backgroundColor: COLORS.scrim },
   // A black sky would otherwise hide where the frame ends.
   frameEdge: { borderWidth: 1, borderColor: COLORS.border },
+  // Visible only where the handles have moved out from a small region.
+  handleOutline: { borderWidth: 1, borderColor: COLORS.selection },
   outline: { borderWidth: OUTLINE_WIDTH, borderColor: COLORS.accent },
   handle: {
     borderRadius: RADIUS.pill,

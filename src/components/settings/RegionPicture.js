@@ -35,15 +35,15 @@ export function RegionPicture({ canvasRef, source, form, frameIndex, onFrameChan
       />
       <FrameSlider frameIndex={frameIndex} frameCount={source.frameCount} onChange={onFrameChange}>
         <IconButton
-          icon="scan-outline"
-          size={20}
+          icon="add-circle-outline"
+          size={24}
           color="textSecondary"
           label={text.settings.zoomToRegion}
           onPress={() => canvasRef.current.showRegion(region)}
         />
         <IconButton
-          icon="contract-outline"
-          size={20}
+          icon="remove-circle-outline"
+          size={24}
           color="textSecondary"
           label={text.settings.zoomOut}
           onPress={() => canvasRef.current.showRegion(getFullRegion(source))}

@@ -58,7 +58,7 @@ export function Sheet({ onDismiss, holdsInput = false, children }) {
   return (
     <Animated.View
       entering={FadeIn.duration(TRANSITION_DURATION)}
-      exiting={FadeOut.duration(TRANSITION_DURATION)}
+      exiting={onDismiss && FadeOut.duration(TRANSITION_DURATION)}
       style={styles.scrim}
     >
       <Pressable

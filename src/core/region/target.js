@@ -2,6 +2,7 @@ import { MIN_SIDE } from '../../constants/limits';
 import { createIndices } from '../../utils/math';
 import { computeSampleOffsets, getGridRows, sampleGrid } from '../ser/pixels';
 import { expandToRegion } from './region';
+import { subtractSkyGradient } from './skyGradient';
 
 // A grid here is an array of rows of pixel values.
 
@@ -15,8 +16,8 @@ const MIN_CONTRAST_TO_NOISE = 6;
 const OBJECT_LEVEL_TO_NOISE = 4;
 /** The target's edge is at this fraction of the way from the sky level to the peak. */
 const EDGE_LEVEL = 0.2;
-/** A frame with less than this fraction of the highest contrast counts as empty. */
-const MIN_RELATIVE_CONTRAST = 0.25;
+/** An object with less than this fraction of the target's contrast or area is something else. */
+const MIN_LIKENESS = 0.25;
 const MARGIN_FRACTION = 0.1;
 const FILLED_AREA_FRACTION = 0.9;
 /** Quantiles use this many samples a side; sorting the whole grid would dominate the run time. */
@@ -118,6 +119,7 @@ function findPeak(grid, { columns, rows }) {
 export function locateTarget(rows, pixelFormat, { columnOffsets, rowOffsets }) {
   const grid = getGridRows(sampleGrid(rows, pixelFormat, columnOffsets));
   const eroded = erodeGrid(grid);
+  subtractSkyGradient(eroded);
   const getLevel = (row, column) => eroded[row][column];
   const getDifference = (row, column) => Math.abs(grid[row][column + 1] - grid[row][column]);
   const background = estimateQuantile(eroded, getLevel, BACKGROUND_QUANTILE);
@@ -138,6 +140,9 @@ export function locateTarget(rows, pixelFormat, { columnOffsets, rowOffsets }) {
   return { contrast, left, right: lastColumn + 1, top, bottom: lastRow + 1 };
 }
 
+const getArea = ({ left, right, top, bottom }) => (right - left) * (bottom - top);
+const getEnergy = detection => getArea(detection) * detection.contrast ** 2;
+
 function computeUnionWithMargin(starts, ends, frameLength) {
   const start = Math.min(...starts);
   const end = Math.max(...ends);
@@ -155,9 +160,13 @@ export function fitTargetRegion(detections, frame) {
   if (candidates.length === 0) {
     return { outcome: 'noTarget' };
   }
-  const minContrast =
-    Math.max(...candidates.map(({ contrast }) => contrast)) * MIN_RELATIVE_CONTRAST;
-  const targets = candidates.filter(({ contrast }) => contrast >= minContrast);
+  // A frame that misses the target can still show a moon, a hot spot or a glow.
+  const [reference] = candidates.sort((first, second) => getEnergy(second) - getEnergy(first));
+  const targets = candidates.filter(
+    candidate =>
+      candidate.contrast >= MIN_LIKENESS * reference.contrast &&
+      getArea(candidate) >= MIN_LIKENESS * getArea(reference),
+  );
   const getEdges = edge => targets.map(target => target[edge]);
   const [x, w] = computeUnionWithMargin(getEdges('left'), getEdges('right'), frame.width);
   const [y, h] = computeUnionWithMargin(getEdges('top'), getEdges('bottom'), frame.height);

@@ -70,11 +70,32 @@ export function zoomViewport(viewport, factor, focalPoint, stage) {
   return createViewport(scale, x, y, stage);
 }
 
+function isWholeFrameVisible(viewport, stage) {
+  'worklet';
+  return viewport.scale <= computeFitScale(getFullRegion(stage.frame), stage) * 1.01;
+}
+
 /** Zooms in on `focalPoint` when the whole frame is visible, and otherwise shows the whole frame. */
 export function toggleViewportZoom(viewport, focalPoint, stage) {
   'worklet';
-  const wholeFrame = fitViewport(getFullRegion(stage.frame), stage);
-  return viewport.scale > wholeFrame.scale * 1.01
-    ? wholeFrame
-    : zoomViewport(viewport, 3, focalPoint, stage);
+  return isWholeFrameVisible(viewport, stage)
+    ? zoomViewport(viewport, 3, focalPoint, stage)
+    : fitViewport(getFullRegion(stage.frame), stage);
+}
+
+/** Keeps the zoom and the middle of the view, or the whole frame, when the stage changes size. */
+export function resizeViewport(viewport, previousStage, stage) {
+  if (isWholeFrameVisible(viewport, previousStage)) {
+    return fitViewport(getFullRegion(stage.frame), stage);
+  }
+  const x = viewport.x + (stage.width - previousStage.width) / 2;
+  const y = viewport.y + (stage.height - previousStage.height) / 2;
+  return createViewport(clampScale(viewport.scale, stage), x, y, stage);
+}
+
+/** Zooms out to the whole frame if no part of `region` is in view. */
+export function revealRegion(viewport, region, stage) {
+  const { x, y, w, h } = projectRegion(region, viewport);
+  const isInView = x < stage.width && y < stage.height && x + w > 0 && y + h > 0;
+  return isInView ? viewport : fitViewport(getFullRegion(stage.frame), stage);
 }

@@ -5,29 +5,43 @@ import { computeLaplacianVariance, computeScoringOffsets } from './score';
 /** At this noiseRatio or above, the specified score measures mostly noise. */
 const NOISE_RATIO_THRESHOLD = 0.7;
 
+/** White noise of variance v has a Laplacian variance of 20 v. */
+const LAPLACIAN_NOISE_GAIN = 20;
+/** Pixel values that vary less than this multiple of the noise's variance show nothing but noise. */
+const MIN_VARIANCE_TO_NOISE = 1.15;
+
+function computeValueVariance({ values }) {
+  const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
+  return values.reduce((sum, value) => sum + (value - mean) ** 2, 0) / values.length;
+}
+
 /** Replaces each interior offset with itself and its two adjacent pixels. */
 const expandToNeighbors = offsets =>
   offsets.slice(1, -1).flatMap(offset => [offset - 1, offset, offset + 1]);
 
 /**
- * Returns `{ hasDetail, noiseRatio }` for one frame; `rows` are all of the region's rows.
+ * Returns `{ hasDetail, isOnlyNoise, noiseRatio }` for one frame; `rows` are all of the region's rows.
  * Noise varies as much between adjacent pixels as between grid samples, and detail does not, so
  * the ratio of the two Laplacian variances tends to 1 when noise dominates.
  */
 export function measureRegion(rows, pixelFormat, region) {
   const { columnOffsets, rowOffsets } = computeScoringOffsets(region, false);
   const selectRows = offsets => offsets.map(offset => rows[offset]);
-  const gridVariance = computeLaplacianVariance(
-    sampleGrid(selectRows(rowOffsets), pixelFormat, columnOffsets),
-  );
+  const grid = sampleGrid(selectRows(rowOffsets), pixelFormat, columnOffsets);
+  const gridVariance = computeLaplacianVariance(grid);
   const neighborhoods = sampleGrid(
     selectRows(expandToNeighbors(rowOffsets)),
     pixelFormat,
     expandToNeighbors(columnOffsets),
   );
+  const adjacentVariance = computeLaplacianVariance(neighborhoods, 3);
+  const noiseVariance = adjacentVariance / LAPLACIAN_NOISE_GAIN;
   const hasDetail = gridVariance > 0;
-  const noiseRatio = hasDetail ? computeLaplacianVariance(neighborhoods, 3) / gridVariance : 0;
-  return { hasDetail, noiseRatio };
+  return {
+    hasDetail,
+    isOnlyNoise: computeValueVariance(grid) < MIN_VARIANCE_TO_NOISE * noiseVariance,
+    noiseRatio: hasDetail ? adjacentVariance / gridVariance : 0,
+  };
 }
 
 export function isRegionTooSmall(region) {
@@ -40,11 +54,11 @@ export function isNoiseDominant({ region, reduceNoise, noiseRatio }) {
 }
 
 /** Returns 'tooSmall', 'noDetail', 'noisy' or 'good', in that order of precedence. */
-export function classifyRegion({ region, reduceNoise, hasDetail, noiseRatio }) {
+export function classifyRegion({ region, reduceNoise, hasDetail, isOnlyNoise, noiseRatio }) {
   if (isRegionTooSmall(region)) {
     return 'tooSmall';
   }
-  if (!hasDetail) {
+  if (!hasDetail || (reduceNoise && isOnlyNoise)) {
     return 'noDetail';
   }
   return isNoiseDominant({ region, reduceNoise, noiseRatio }) ? 'noisy' : 'good';

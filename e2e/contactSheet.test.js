@@ -1,6 +1,6 @@
 import { buildCapture } from '../__tests__/support/captureBuilder';
 import { setUpPreview } from './support/previewPage';
-import { doubleTap, dragFinger, getCenter } from './support/touch';
+import { dragFinger, getCenter } from './support/touch';
 import { analyzeCapture, getControl, importFile, pressButton } from './support/userActions';
 
 const preview = setUpPreview();
@@ -39,16 +39,4 @@ test('a long press on a card opens its menu', async () => {
   await pressButton(preview.page, 'Back');
   await getControl(preview.page, 'button', 'Open Moon').click({ delay: 800 });
   expect(await preview.page.getByRole('dialog').innerText()).toContain('Duplicate');
-});
-
-test('a double tap on Compare does not reach the keep toggle that replaces it', async () => {
-  const { page } = preview;
-  // A stopped clock makes the two taps a double tap however slow the machine is.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60000);
-  await doubleTap(page, getControl(page, 'button', 'Compare'));
-  await page.clock.resume();
-  await pressButton(page, 'Back');
-  await getChart().waitFor();
-  expect(await page.getByText('Manual').count()).toBe(0);
 });

@@ -54,4 +54,5 @@ export function breakPdfViewer(page) {
 }
 
 /** Starts the app again on the same fakes. */
-export const relaunchApp = page => page.evaluate(() => window.preview.launchApp());
+export const relaunchApp = page =>
+  page.evaluate(() => window.preview.launchApp(window.preview.adapters));

@@ -25,7 +25,10 @@ function findChromium() {
 }
 
 export function launchBrowser() {
-  return chromium.launch({ executablePath: findChromium(), args: ['--disable-quic'] });
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic'],
+  });
 }
 
 /** Opens the preview on a touch screen. `consoleProblems` collects the page's warnings and errors. */

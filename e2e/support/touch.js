@@ -1,4 +1,6 @@
 const STEP_COUNT = 10;
+/** The clock can only be paused at a time that is still in its future. */
+const PAUSE_LEAD_TIME = 60000;
 
 export const getCenter = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 
@@ -31,10 +33,13 @@ async function moveFingers(page, paths) {
   await waitForPaint(page);
 }
 
+/** Needs `page.clock` installed: stopping it makes the two taps a double tap on any machine. */
 export async function doubleTap(page, control) {
   const { x, y } = getCenter(await control.boundingBox());
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_LEAD_TIME);
   await page.touchscreen.tap(x, y);
   await page.touchscreen.tap(x, y);
+  await page.clock.resume();
 }
 
 export function dragFinger(page, from, deltaX, deltaY) {

@@ -1,4 +1,5 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { mkdtemp, readFile, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -16,7 +17,10 @@ export const waitForContactSheet = page => getControl(page, 'button', 'Next page
 /** Picks a file on disk, since Playwright accepts no more than 50 MiB from memory. */
 export async function importFile(page, bytes, name = 'Moon.ser') {
   const directory = await mkdtemp(join(tmpdir(), 'craterlet-'));
-  page.once('close', () => rm(directory, { recursive: true }));
+  page
+    .context()
+    .browser()
+    .once('disconnected', () => rmSync(directory, { recursive: true }));
   await writeFile(join(directory, name), bytes);
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Import SER');

@@ -2,7 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useTapStore } from '../hooks/useAppState';
+import { useDoubleTapShield } from '../hooks/useDoubleTapShield';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AnalysisScreen } from '../screens/AnalysisScreen';
 import { CompareScreen } from '../screens/CompareScreen';
@@ -25,9 +25,15 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.
 /** For screens whose own drags reach the edge, and for one that a swipe must not cancel. */
 const NO_BACK_SWIPE = { gestureEnabled: false };
 
+function ShieldedStack({ state, children }) {
+  useDoubleTapShield(state.routes[state.index].key);
+  return children;
+}
+
+const renderLayout = layoutProps => <ShieldedStack {...layoutProps} />;
+
 export function RootStack() {
   const isMotionReduced = useReducedMotion();
-  const raiseShield = useTapStore(state => state.raiseShield);
   const screenOptions = {
     headerShown: false,
     cardStyle: styles.card,
@@ -38,10 +44,10 @@ export function RootStack() {
   return (
     <NavigationContainer
       theme={THEME}
-      onStateChange={raiseShield}
+
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator layout={renderLayout} screenOptions={screenOptions}>
         <Stack.Screen name="Reviews" component={ReviewsScreen} />
         <Stack.Screen name="Validation" component={ValidationScreen} />
         <Stack.Screen name="RefusedFile" component={RefusedFileScreen} />

@@ -8,7 +8,7 @@ const NOISE_RATIO_THRESHOLD = 0.7;
 /** White noise of variance v has a Laplacian variance of 20 v. */
 const LAPLACIAN_NOISE_GAIN = 20;
 /** Pixel values that vary less than this multiple of the noise's variance show nothing but noise. */
-const MIN_VARIANCE_TO_NOISE = 1.15;
+const MIN_VARIANCE_TO_NOISE = 2;
 
 function computeValueVariance({ values }) {
   const mean = values.reduce((sum, value) => sum + value, 0) / values.length;

@@ -40,3 +40,12 @@ test('a long press on a card opens its menu', async () => {
   await getControl(preview.page, 'button', 'Open Moon').click({ delay: 800 });
   expect(await preview.page.getByRole('dialog').innerText()).toContain('Duplicate');
 });
+
+test('a tap outside a sheet closes it', async () => {
+  const { page } = preview;
+  await pressButton(page, 'More actions for Moon');
+  await page.getByRole('dialog').waitFor();
+  await page.touchscreen.tap(100, 200);
+  await getChart().waitFor();
+  expect(await page.getByRole('dialog').count()).toBe(0);
+});

@@ -3,6 +3,7 @@ import { setUpPreview } from './support/previewPage';
 import { doubleTap, waitForPaint } from './support/touch';
 import {
   analyzeCapture,
+  chooseOption,
   fillField,
   getControl,
   importFile,
@@ -34,4 +35,13 @@ test('a double tap on Save and rescore leaves its confirmation open', async () =
   await doubleTap(page, getControl(page, 'button', 'Save and rescore'));
   await waitForPaint(page);
   expect(await getControl(page, 'button', 'Rescore').isVisible()).toBe(true);
+});
+
+test('a double tap under Kept only drops one frame', async () => {
+  const { page } = preview;
+  await chooseOption(page, 'Kept only');
+  await doubleTap(page, page.getByRole('checkbox').first());
+  await chooseOption(page, 'All');
+  await page.getByText('Manual').first().waitFor();
+  expect(await page.getByText('Manual').count()).toBe(1);
 });

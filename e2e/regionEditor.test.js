@@ -92,3 +92,14 @@ test('a region typed outside the zoomed view is brought into view', async () => 
   const editor = await getControl(page, 'img', 'Region editor').boundingBox();
   expect((await getOutline()).x).toBeGreaterThan(editor.x);
 });
+
+test('rotating the device keeps the zoom', async () => {
+  const { page } = await openEditor({ x: 200, y: 200, w: 20, h: 20 });
+  await pressButton(page, 'Zoom to region');
+  const zoomedWidth = (await getOutline()).width;
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.waitForFunction(
+    () => document.querySelector('[aria-label="Region editor"]').clientWidth > 400,
+  );
+  expect((await getOutline()).width).toBeCloseTo(zoomedWidth, 0);
+});

@@ -9,7 +9,7 @@ import { DoubleTapGuard } from './components/app/DoubleTapGuard';
 import { SheetHost } from './components/app/SheetHost';
 import { ToastHost } from './components/app/ToastHost';
 import { AppStateContext, useReviewsStore, useSheetStore } from './hooks/useAppState';
-import { useDoubleTapShield } from './hooks/useDoubleTapShield';
+import { useDoubleTapGuard } from './hooks/useDoubleTapGuard';
 import { useLaunch } from './hooks/useLaunch';
 import { describeError, text } from './i18n';
 import { RootStack } from './navigation/RootStack';
@@ -21,7 +21,7 @@ function AppContent() {
   const loadReviews = useReviewsStore(state => state.loadReviews);
   const sheet = useSheetStore(state => state.sheet);
   useLaunch();
-  useDoubleTapShield(sheet);
+  useDoubleTapGuard(sheet);
 
   if (loadError) {
     return (

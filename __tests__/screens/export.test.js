@@ -91,6 +91,16 @@ test('going back during a build asks before stopping it', async () => {
   expect(listExportPaths(adapters)).toEqual([]);
 });
 
+test('the question about stopping closes when the build ends', async () => {
+  await openExport();
+  await press('Build export');
+  const images = await findContactImages(5);
+  await press('Back');
+  images.forEach(image => fireEvent(image, 'load'));
+  await findButton('Share ZIP');
+  expect(screen.queryByText('Stop the export?')).toBeNull();
+});
+
 test('a full disk is shown with the space needed', async () => {
   (await openExport()).fileStore.capacityBytes = 20000;
   await press('Build export');

@@ -161,6 +161,16 @@ describe('after a purchase', () => {
     await expectComparisonToOpen();
   });
 
+  test('a restore that cannot reach the store does not offer the purchase again', async () => {
+    const { entitlements } = await launchApp();
+    await press('About Craterlet');
+    await screen.findByText('Unlocked');
+    entitlements.scenario = 'unreachable';
+    await press('Restore purchase');
+    await screen.findByText(/^Store unavailable/);
+    expect(screen.getByText('Craterlet is unlocked')).toBeOnTheScreen();
+  });
+
   test('a refund closes Compare', async () => {
     const { entitlements } = await openReview(RISING_DETAIL);
     await expectComparisonToOpen();

@@ -29,7 +29,7 @@ describe('region fields', () => {
     await openSettings();
     typeInto('Keep percent', 50);
     typeInto('Width', 38);
-    expect(screen.getByText('Use 8 to 37')).toBeOnTheScreen();
+    expect(screen.getByText('Width: Use 8 to 37')).toBeOnTheScreen();
     expect(getButton('Save and rescore')).toBeDisabled();
   });
 

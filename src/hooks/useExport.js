@@ -13,6 +13,7 @@ import { usePaidFeatures } from './usePaidFeatures';
 export function useExport(reviewId) {
   const navigation = useNavigation();
   const openSheet = useSheetStore(state => state.openSheet);
+  const dismissSheet = useSheetStore(state => state.dismissSheet);
   const { exports } = useServices();
   const { requestExport } = usePaidFeatures();
   const showError = useSheetStore(state => state.showError);
@@ -25,7 +26,7 @@ export function useExport(reviewId) {
   }, [exports, reviewId, showError]);
 
   usePreventRemove(task.isRunning, async ({ data }) => {
-    const shouldStop = await openSheet('confirmation', {
+    const shouldStop = await openSheet('stopExport', {
       icon: 'stop-circle-outline',
       tone: 'danger',
       title: text.export.stopTitle,
@@ -41,12 +42,15 @@ export function useExport(reviewId) {
   const captureContactImage = () =>
     new Promise((resolve, reject) => setCaptureRequest({ resolve, reject }));
 
+  function endBuild() {
+    setCaptureRequest(null);
+    dismissSheet('stopExport');
+  }
+
   async function buildExport() {
     if (await requestExport()) {
       await startTask(options =>
-        exports
-          .buildExport(reviewId, { ...options, captureContactImage })
-          .finally(() => setCaptureRequest(null)),
+        exports.buildExport(reviewId, { ...options, captureContactImage }).finally(endBuild),
       );
     }
   }

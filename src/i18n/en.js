@@ -124,7 +124,7 @@ export const text = {
 
   contactSheet: {
     keptSummary: (frameCount, keepPercent) =>
-      ` of ${formatCount(frameCount)} kept · top ${keepPercent}%`,
+      ` of ${formatCount(frameCount)} kept · ${preventWrapping(`top ${keepPercent}%`)}`,
     chart: 'Detail chart',
     best: fraction => `Best ${formatPercent(fraction)}`,
     cutoff: fraction => `Cut-off ${formatPercent(fraction)}`,
@@ -196,7 +196,6 @@ export const text = {
     fields: { x: 'X', y: 'Y', w: 'Width', h: 'Height' },
     range: ({ min, max }) => (min === max ? `Must be ${min}` : `Use ${min} to ${max}`),
     guidance: {
-      invalid: () => 'The picture shows the last region that fitted the frame.',
       measuring: grid => `Scored on ${formatGrid(grid)}.`,
       good: grid => `A good size. Scored on ${formatGrid(grid)}.`,
       tooSmall: grid =>

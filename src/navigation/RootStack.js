@@ -2,7 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useDoubleTapShield } from '../hooks/useDoubleTapShield';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AnalysisScreen } from '../screens/AnalysisScreen';
 import { CompareScreen } from '../screens/CompareScreen';
@@ -25,12 +25,12 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.
 /** For screens whose own drags reach the edge, and for one that a swipe must not cancel. */
 const NO_BACK_SWIPE = { gestureEnabled: false };
 
-function ShieldedStack({ state, children }) {
-  useDoubleTapShield(state.routes[state.index].key);
+function GuardedStack({ state, children }) {
+  useDoubleTapGuard(state.routes[state.index].key);
   return children;
 }
 
-const renderLayout = layoutProps => <ShieldedStack {...layoutProps} />;
+const renderLayout = layoutProps => <GuardedStack {...layoutProps} />;
 
 export function RootStack() {
   const isMotionReduced = useReducedMotion();
@@ -42,11 +42,7 @@ export function RootStack() {
     ...(isMotionReduced && { animation: 'none' }),
   };
   return (
-    <NavigationContainer
-      theme={THEME}
-
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator layout={renderLayout} screenOptions={screenOptions}>
         <Stack.Screen name="Reviews" component={ReviewsScreen} />
         <Stack.Screen name="Validation" component={ValidationScreen} />

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Footer, Header, Screen, ScrollBody, SplitView } from '../components/layout';
@@ -10,15 +10,16 @@ import { RegionPicture } from '../components/settings/RegionPicture';
 import { RegionPresets } from '../components/settings/RegionPresets';
 import { Button, ListCard, Section, SwitchRow } from '../components/ui';
 import { ByteOrderPicker } from '../components/validation/ByteOrderPicker';
-import { getFullRegion } from '../core/region/region';
 import { hasByteOrder } from '../core/ser/layout';
 import { useLayout } from '../hooks/useLayout';
 import { isPaidRegionChange, usePaidFeatures } from '../hooks/usePaidFeatures';
+import { useRegionCanvas } from '../hooks/useRegionCanvas';
 import { useReview } from '../hooks/useReview';
 import { useSettingsForm } from '../hooks/useSettingsForm';
 import { useSettingsSave } from '../hooks/useSettingsSave';
 import { text } from '../i18n';
 import { SPACING } from '../theme';
+import { formatPixelSize } from '../utils/format';
 
 /** Keeps a field's error message above the keyboard too. */
 const KEYBOARD_CLEARANCE = 56;
@@ -30,17 +31,17 @@ export function SettingsScreen({ route }) {
   const form = useSettingsForm(review, source);
   const saveSettings = useSettingsSave(review, source, form);
   const [frameIndex, setFrameIndex] = useState(review.bestFrameIndex);
-  const canvasRef = useRef(null);
+  const canvas = useRegionCanvas(source);
   const { settings, change, updateSettings } = form;
 
   function applyPreset(region) {
     form.setRegion(region);
-    canvasRef.current?.showRegion(getFullRegion(source));
+    canvas.showInitialView();
   }
 
   const picture = (
     <RegionPicture
-      canvasRef={canvasRef}
+      canvas={canvas}
       source={source}
       form={form}
       frameIndex={frameIndex}
@@ -50,7 +51,10 @@ export function SettingsScreen({ route }) {
   const controls = (
     <>
       <ScrollBody as={KeyboardAwareScrollView} bottomOffset={KEYBOARD_CLEARANCE}>
-        <Section title={text.settings.region}>
+        <Section
+          title={text.settings.region}
+          detail={formatPixelSize(settings.region.w, settings.region.h)}
+        >
           {!isWide && picture}
           <RegionPresets source={source} settings={settings} onSelect={applyPreset} />
           <RegionFields
@@ -58,12 +62,9 @@ export function SettingsScreen({ route }) {
             errors={form.errors}
             onEdit={form.editRegionField}
           />
-          <RegionGuidance
-            source={source}
-            settings={settings}
-            frameIndex={frameIndex}
-            isRegionValid={form.isRegionValid}
-          />
+          {form.isRegionValid && (
+            <RegionGuidance source={source} settings={settings} frameIndex={frameIndex} />
+          )}
           <ListCard>
             <SwitchRow
               title={text.settings.reduceNoise}

@@ -22,6 +22,13 @@ export function createSheetStore({ onOpen }) {
       });
     },
 
+    /** Closes the open sheet if it is the one called `name`. */
+    dismissSheet(name) {
+      if (get().sheet?.name === name) {
+        get().sheet.close();
+      }
+    },
+
     showError(error) {
       if (!isCancellation(error)) {
         get().openSheet('error', describeError(error));

@@ -2,20 +2,20 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTapStore } from '../../hooks/useAppState';
 
-const SHIELD_DURATION = 320;
-const SHIELD_SIDE = 64;
+const BLOCK_DURATION = 320;
+const BLOCKED_AREA_SIDE = 64;
 
 /**
  * When a tap replaces the controls under the finger, briefly covers that spot. Otherwise a double
  * tap on Analyze would press Cancel, and one on Compare would drop a frame.
  */
 export function DoubleTapGuard({ children }) {
-  const { shieldedPoint, recordTouch, lowerShield } = useTapStore(state => state);
+  const { blockedPoint, recordTouch, unblockTaps } = useTapStore(state => state);
 
   useEffect(() => {
-    const timeoutId = shieldedPoint && setTimeout(lowerShield, SHIELD_DURATION);
+    const timeoutId = blockedPoint && setTimeout(unblockTaps, BLOCK_DURATION);
     return () => clearTimeout(timeoutId);
-  }, [shieldedPoint, lowerShield]);
+  }, [blockedPoint, unblockTaps]);
 
   function observeTouch({ nativeEvent }) {
     recordTouch({ x: nativeEvent.pageX, y: nativeEvent.pageY });
@@ -25,10 +25,10 @@ export function DoubleTapGuard({ children }) {
   return (
     <View onStartShouldSetResponderCapture={observeTouch} style={styles.root}>
       {children}
-      {shieldedPoint && (
+      {blockedPoint && (
         <View
           collapsable={false}
-          style={[styles.shield, { left: shieldedPoint.x, top: shieldedPoint.y }]}
+          style={[styles.blockedArea, { left: blockedPoint.x, top: blockedPoint.y }]}
         />
       )}
     </View>
@@ -37,10 +37,10 @@ export function DoubleTapGuard({ children }) {
 
 const styles = StyleSheet.create({
   root: { flex: 1, overflow: 'hidden' },
-  shield: {
+  blockedArea: {
     position: 'absolute',
-    width: SHIELD_SIDE,
-    height: SHIELD_SIDE,
-    margin: -SHIELD_SIDE / 2,
+    width: BLOCKED_AREA_SIDE,
+    height: BLOCKED_AREA_SIDE,
+    margin: -BLOCKED_AREA_SIDE / 2,
   },
 });

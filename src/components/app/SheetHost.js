@@ -7,6 +7,7 @@ import { ConfirmationSheet, ErrorSheet } from './MessageSheets';
 
 const SHEETS = {
   confirmation: ConfirmationSheet,
+  stopExport: ConfirmationSheet,
   error: ErrorSheet,
   reviewMenu: ReviewMenuSheet,
   rename: RenameSheet,

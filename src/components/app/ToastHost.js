@@ -8,8 +8,8 @@ import { COLORS, RADIUS, SPACING, TRANSITION_DURATION } from '../../theme';
 import { Icon, Text } from '../ui';
 
 const TOAST_DURATION = 3000;
-/** Keeps the toast above a screen's footer. */
-const FOOTER_CLEARANCE = 80;
+/** Keeps the toast above a footer of two buttons. */
+const FOOTER_CLEARANCE = 132;
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();

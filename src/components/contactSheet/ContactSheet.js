@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getPage } from '../../core/scoring/paging';
 import { listFrameIndices } from '../../core/scoring/selection';
 import { useBrowseStore } from '../../hooks/useAppState';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useFrameToggle } from '../../hooks/useFrameToggle';
 import { useLayout, useMeasuredSize } from '../../hooks/useLayout';
 import { usePaidFeatures } from '../../hooks/usePaidFeatures';
@@ -34,6 +35,8 @@ export function ContactSheet({ review, source, selection }) {
     [selection, filter, order],
   );
   const page = getPage(frameIndices, pageIndex);
+  // Under Kept only, dropping a frame moves the next one under the finger.
+  useDoubleTapGuard(frameIndices.length);
 
   const openCompare = useCallback(
     async frameIndex => {
@@ -53,7 +56,7 @@ export function ContactSheet({ review, source, selection }) {
       <SelectionSummary review={review} source={source} selection={selection}>
         <DetailChart
           selection={selection}
-          frameIndices={frameIndices}
+          frameIndices={frameIndices.length > 0 ? frameIndices : selection.indicesByRank}
           page={page}
           height={isTablet ? TABLET_CHART_HEIGHT : TOUCH_TARGET}
           onPageChange={setPageIndex}

@@ -7,13 +7,15 @@ import { Button, IconTile, Text } from '../ui';
 import { FrameCell } from './FrameCell';
 import { CELL_GAP, computeGridLayout } from './gridLayout';
 
+const MIN_HEIGHT_FOR_ICON = 240;
+
 /** `size` is the area that a whole page should fit; the other props go to each FrameCell. */
 export function FrameGrid({ selection, frameIndices, size, onShowAll, ...cellProps }) {
   const { fontScale } = useLayout();
   if (frameIndices.length === 0) {
     return (
       <View style={styles.empty}>
-        <IconTile name="checkmark-done-outline" size={56} />
+        {size.height >= MIN_HEIGHT_FOR_ICON && <IconTile name="checkmark-done-outline" size={56} />}
         <Text size="heading" weight="bold">
           {text.contactSheet.noKeptTitle}
         </Text>

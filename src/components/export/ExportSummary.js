@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { CONTACT_IMAGE_SIZE } from '../../constants/exportFiles';
 import { computeOutputSize, getOutputRegion } from '../../core/review/output';
-import { useMeasuredSize } from '../../hooks/useLayout';
+import { useLayout, useMeasuredSize } from '../../hooks/useLayout';
 import { text } from '../../i18n';
 import { COLORS, RADIUS, SPACING, TYPE_SCALE } from '../../theme';
 import { Icon, Text } from '../ui';
 import { ContactGrid } from './ContactGrid';
+
+const ASPECT_RATIO = CONTACT_IMAGE_SIZE.width / CONTACT_IMAGE_SIZE.height;
+/** The height that the header, the margins and the summary text take from a landscape phone. */
+const SHORT_WINDOW_OVERHEAD = 175;
 
 const STATUS_ICONS = {
   notBuilt: { name: 'cube-outline', color: 'textSecondary' },
@@ -16,6 +20,7 @@ const STATUS_ICONS = {
 
 export function ExportSummary({ review, source, frames, status }) {
   const [size, onLayout] = useMeasuredSize();
+  const { isLandscape, isShort, height } = useLayout();
   const outputSize = computeOutputSize(source, review, review.keptCount);
   const savedPercent = Math.floor((1 - outputSize / source.sizeBytes) * 100);
   const details = [
@@ -23,8 +28,13 @@ export function ExportSummary({ review, source, frames, status }) {
     savedPercent > 0 && frames.length > 0 && text.export.smaller(savedPercent),
   ];
   return (
-    <View style={styles.card}>
-      {frames.length > 0 && (
+    <View
+      style={[
+        styles.card,
+        isShort && { maxWidth: (height - SHORT_WINDOW_OVERHEAD) * ASPECT_RATIO },
+      ]}
+    >
+      {(frames.length > 0 || isLandscape) && (
         <View
           accessible
           role="img"
@@ -67,9 +77,15 @@ export function ExportSummary({ review, source, frames, status }) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.lg, backgroundColor: COLORS.surface, overflow: 'hidden' },
+  card: {
+    width: '100%',
+    alignSelf: 'center',
+    borderRadius: RADIUS.lg,
+    backgroundColor: COLORS.surface,
+    overflow: 'hidden',
+  },
   grid: {
-    aspectRatio: CONTACT_IMAGE_SIZE.width / CONTACT_IMAGE_SIZE.height,
+    aspectRatio: ASPECT_RATIO,
     overflow: 'hidden',
   },
   summary: {

@@ -5,7 +5,7 @@ import {
   findHighestKeepPercent,
 } from '../../core/review/output';
 import { useServices } from '../../hooks/useAppState';
-import { useDoubleTapShield } from '../../hooks/useDoubleTapShield';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useExport } from '../../hooks/useExport';
 import { describeError, text } from '../../i18n';
@@ -47,7 +47,7 @@ export function ExportView({ review, source, selection }) {
   const frames = listContactFrames(selection);
   const blocker = findExportBlocker(source, review);
   const status = getStatus(build, blocker);
-  useDoubleTapShield(status);
+  useDoubleTapGuard(status);
   const serSize = computeOutputSize(source, review, review.keptCount);
   const gridProps = { review, source, frames };
 

@@ -16,18 +16,23 @@ const FEATURE_ICONS = {
   export: 'share-outline',
 };
 
-function Unlocked({ onClose }) {
+/** An owner's `status` is other than 'idle' only after tapping Restore purchase. */
+function Unlocked({ status, onClose }) {
   useEffect(() => {
-    const timeoutId = setTimeout(onClose, UNLOCKED_DURATION);
+    const timeoutId = status === 'idle' ? setTimeout(onClose, UNLOCKED_DURATION) : undefined;
     return () => clearTimeout(timeoutId);
-  }, [onClose]);
+  }, [status, onClose]);
   return (
     <>
       <SheetHeading
         icon="lock-open-outline"
         tone="success"
         title={text.purchase.unlockedTitle}
-        message={text.purchase.unlockedMessage}
+        message={
+          text.purchase.busyLabels[status] ??
+          text.purchase.notices[status] ??
+          text.purchase.unlockedMessage
+        }
       />
       <Button title={text.purchase.continue} onPress={() => onClose()} />
     </>
@@ -42,11 +47,7 @@ function PurchaseButton({ status, price, purchase, retryRequest }) {
   return price === null || status === 'unavailable' ? (
     <Button title={text.common.tryAgain} icon="refresh" onPress={retryRequest} />
   ) : (
-    <Button
-      title={text.purchase.unlock(price)}
-
-      onPress={purchase}
-    />
+    <Button title={text.purchase.unlock(price)} onPress={purchase} />
   );
 }
 
@@ -103,8 +104,8 @@ export function UnlockSheet({ feature = 'compare', onClose }) {
   }, [loadPrice, stopWaitingForRestore]);
   return (
     <Sheet onDismiss={() => onClose()}>
-      {isUnlocked && status === 'idle' ? (
-        <Unlocked onClose={onClose} />
+      {isUnlocked ? (
+        <Unlocked status={status} onClose={onClose} />
       ) : (
         <Offer feature={feature} entitlement={entitlement} onClose={onClose} />
       )}

@@ -8,16 +8,14 @@ import { SPACING } from '../../theme';
 import { Icon, Text } from '../ui';
 
 const STATUS_ICONS = {
-  invalid: { name: 'create-outline', color: 'textMuted' },
   measuring: { name: 'grid-outline', color: 'textMuted' },
   good: { name: 'checkmark-circle', color: 'success' },
 };
 const WARNING_ICON = { name: 'warning', color: 'accent' };
 
-export function RegionGuidance({ source, settings, frameIndex, isRegionValid }) {
+export function RegionGuidance({ source, settings, frameIndex }) {
   const quality = useRegionQuality(source, settings, frameIndex);
-  const regionStatus = isRegionTooSmall(getFullRegion(source)) ? 'smallFrame' : quality;
-  const status = isRegionValid ? regionStatus : 'invalid';
+  const status = isRegionTooSmall(getFullRegion(source)) ? 'smallFrame' : quality;
   return (
     <View style={styles.guidance}>
       <Icon size={16} {...(STATUS_ICONS[status] ?? WARNING_ICON)} />

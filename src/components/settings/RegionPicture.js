@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { getFullRegion } from '../../core/region/region';
 import { useLayout } from '../../hooks/useLayout';
+import { CANVAS_PADDING } from '../../hooks/useRegionCanvas';
 import { text } from '../../i18n';
 import { SPACING } from '../../theme';
 import { clamp } from '../../utils/math';
 import { IconButton } from '../ui';
 import { FrameSlider } from './FrameSlider';
-import { CANVAS_PADDING, RegionCanvas } from './RegionCanvas';
+import { RegionCanvas } from './RegionCanvas';
 
 const MIN_CANVAS_HEIGHT = 200;
 /** On a phone the canvas leaves room for the fields, and for a finger to scroll. */
 const MAX_CANVAS_HEIGHT_FRACTION = 0.38;
 
 /** The region canvas with the frame slider and zoom buttons under it. */
-export function RegionPicture({ canvasRef, source, form, frameIndex, onFrameChange }) {
+export function RegionPicture({ canvas, source, form, frameIndex, onFrameChange }) {
   const { isWide, width, height } = useLayout();
   const { region, byteOrder } = form.settings;
   const pictureWidth = width - 2 * (SPACING.lg + CANVAS_PADDING);
@@ -25,7 +25,7 @@ export function RegionPicture({ canvasRef, source, form, frameIndex, onFrameChan
   return (
     <View style={isWide && styles.fill}>
       <RegionCanvas
-        ref={canvasRef}
+        canvas={canvas}
         source={source}
         byteOrder={byteOrder}
         frameIndex={frameIndex}
@@ -39,14 +39,14 @@ export function RegionPicture({ canvasRef, source, form, frameIndex, onFrameChan
           size={24}
           color="textSecondary"
           label={text.settings.zoomToRegion}
-          onPress={() => canvasRef.current.showRegion(region)}
+          onPress={() => canvas.showRegion(region)}
         />
         <IconButton
           icon="remove-circle-outline"
           size={24}
           color="textSecondary"
           label={text.settings.zoomOut}
-          onPress={() => canvasRef.current.showRegion(getFullRegion(source))}
+          onPress={canvas.showInitialView}
         />
       </FrameSlider>
     </View>

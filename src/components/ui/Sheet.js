@@ -61,13 +61,13 @@ export function Sheet({ onDismiss, holdsInput = false, children }) {
       exiting={onDismiss && FadeOut.duration(TRANSITION_DURATION)}
       style={styles.scrim}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onLightDismiss}
-        style={StyleSheet.absoluteFill}
-      />
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onLightDismiss}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.area, isDialog && styles.dialogArea, { marginTop: insets.top }]}>
           <Animated.View
             role="dialog"
@@ -120,7 +120,7 @@ export function SheetHeading({ icon, tone, graphic, title, message }) {
 
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', inset: 0, backgroundColor: COLORS.scrim },
-  keyboardArea: { flex: 1, pointerEvents: 'box-none' },
+  keyboardArea: { flex: 1 },
   area: {
     flex: 1,
     alignItems: 'center',

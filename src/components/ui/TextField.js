@@ -25,7 +25,14 @@ export function ThemedInput({ style, ...inputProps }) {
 }
 
 /** The input fills the box, under its `title`, so that the whole box is the touch target. */
-export function TextField({ title, label = title, errorText, style, ...inputProps }) {
+export function TextField({
+  title,
+  label = title,
+  errorText,
+  showsError = true,
+  style,
+  ...inputProps
+}) {
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(errorText);
   return (
@@ -44,7 +51,7 @@ export function TextField({ title, label = title, errorText, style, ...inputProp
           {...inputProps}
         />
       </View>
-      {errorText && (
+      {showsError && errorText && (
         <Text role="alert" size="caption" color="danger">
           {errorText}
         </Text>

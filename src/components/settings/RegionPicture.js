@@ -8,19 +8,22 @@ import { IconButton } from '../ui';
 import { FrameSlider } from './FrameSlider';
 import { RegionCanvas } from './RegionCanvas';
 
-const MIN_CANVAS_HEIGHT = 200;
+const MIN_CANVAS_HEIGHT = 180;
 /** On a phone the canvas leaves room for the fields, and for a finger to scroll. */
-const MAX_CANVAS_HEIGHT_FRACTION = 0.38;
+const MAX_CANVAS_HEIGHT_FRACTION = { regular: 0.38, narrow: 0.32 };
 
 /** The region canvas with the frame slider and zoom buttons under it. */
 export function RegionPicture({ canvas, source, form, frameIndex, onFrameChange }) {
-  const { isWide, width, height } = useLayout();
+  const { isWide, isNarrow, width, height } = useLayout();
   const { region, byteOrder } = form.settings;
   const pictureWidth = width - 2 * (SPACING.lg + CANVAS_PADDING);
   const canvasHeight = clamp(
     (pictureWidth * source.height) / source.width + 2 * CANVAS_PADDING,
     MIN_CANVAS_HEIGHT,
-    Math.max(MIN_CANVAS_HEIGHT, height * MAX_CANVAS_HEIGHT_FRACTION),
+    Math.max(
+      MIN_CANVAS_HEIGHT,
+      height * MAX_CANVAS_HEIGHT_FRACTION[isNarrow ? 'narrow' : 'regular'],
+    ),
   );
   return (
     <View style={isWide && styles.fill}>

@@ -3,8 +3,14 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { findHandle } from '../core/region/handles';
-import { areRegionsEqual, isFullRegion, moveRegion, resizeRegion } from '../core/region/region';
-import { panViewport, projectRegion, revealRegion } from '../core/region/viewport';
+import {
+  areRegionsEqual,
+  getFullRegion,
+  isFullRegion,
+  moveRegion,
+  resizeRegion,
+} from '../core/region/region';
+import { fitViewport, isRegionInView, panViewport, projectRegion } from '../core/region/viewport';
 import { addZoomGestures } from './useViewport';
 
 /** Points a finger travels before a drag starts: more than a tap slips, less than starts a scroll. */
@@ -50,7 +56,10 @@ export function useRegionGesture({ region, viewport, stage, onChange }) {
   const followRegion = useEffectEvent(() => {
     if (!draggedRegions.current.has(region)) {
       liveRegion.set(region);
-      viewport.set(revealRegion(viewport.get(), region, stage));
+      // Any write to the viewport cancels its running animation, such as a preset's zoom out.
+      if (!isRegionInView(region, viewport.get(), stage)) {
+        viewport.set(fitViewport(getFullRegion(stage.frame), stage));
+      }
     }
   });
   useEffect(() => followRegion(), [region]);

@@ -93,9 +93,8 @@ export function resizeViewport(viewport, previousStage, stage) {
   return createViewport(clampScale(viewport.scale, stage), x, y, stage);
 }
 
-/** Zooms out to the whole frame if no part of `region` is in view. */
-export function revealRegion(viewport, region, stage) {
+/** Returns whether any part of `region` is on the stage. */
+export function isRegionInView(region, viewport, stage) {
   const { x, y, w, h } = projectRegion(region, viewport);
-  const isInView = x < stage.width && y < stage.height && x + w > 0 && y + h > 0;
-  return isInView ? viewport : fitViewport(getFullRegion(stage.frame), stage);
+  return x < stage.width && y < stage.height && x + w > 0 && y + h > 0;
 }

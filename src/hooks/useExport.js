@@ -1,9 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { findExport } from '../core/review/library';
 import { text } from '../i18n';
 import { useReviewsStore, useServices, useSheetStore } from './useAppState';
 import { useCancellableTask } from './useCancellableTask';
+import { useLeaveGuard } from './useLeaveGuard';
 import { usePaidFeatures } from './usePaidFeatures';
 
 /**
@@ -11,7 +11,6 @@ import { usePaidFeatures } from './usePaidFeatures';
  * settles the request's `resolve` or `reject` with the captured PNG.
  */
 export function useExport(reviewId) {
-  const navigation = useNavigation();
   const openSheet = useSheetStore(state => state.openSheet);
   const dismissSheet = useSheetStore(state => state.dismissSheet);
   const { exports } = useServices();
@@ -25,19 +24,16 @@ export function useExport(reviewId) {
     exports.verifyExport(reviewId).catch(showError);
   }, [exports, reviewId, showError]);
 
-  usePreventRemove(task.isRunning, async ({ data }) => {
-    const shouldStop = await openSheet('stopExport', {
+  useLeaveGuard(task.isRunning, () =>
+    openSheet('stopExport', {
       icon: 'stop-circle-outline',
       tone: 'danger',
       title: text.export.stopTitle,
       message: text.export.stopMessage,
       confirmLabel: text.export.stop,
       cancelLabel: text.export.keepBuilding,
-    });
-    if (shouldStop) {
-      navigation.dispatch(data.action);
-    }
-  });
+    }),
+  );
 
   const captureContactImage = () =>
     new Promise((resolve, reject) => setCaptureRequest({ resolve, reject }));

@@ -9,11 +9,14 @@ const MAX_NARROW_WIDTH = 360;
 
 export function useLayout() {
   const { width, height, fontScale } = useWindowDimensions();
+  const isWide = width >= MIN_TABLET_WIDTH || width > height;
+  const isShort = height < MAX_SHORT_HEIGHT;
   return {
     /** Tablets and landscape phones, which put controls in a side panel. */
-    isWide: width >= MIN_TABLET_WIDTH || width > height,
+    isWide,
     isLandscape: width > height,
-    isShort: height < MAX_SHORT_HEIGHT,
+    isShort,
+    isTablet: isWide && !isShort,
     /** Too little width, at the user's text size, for an icon beside every label. */
     isNarrow: width / fontScale < MAX_NARROW_WIDTH,
     panelWidth: clamp(Math.round(width * (width > height ? 0.4 : 0.37)), 280, 380),

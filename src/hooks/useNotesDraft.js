@@ -1,9 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { describeError, text } from '../i18n';
 import { useServices, useSheetStore } from './useAppState';
+import { useLeaveGuard } from './useLeaveGuard';
 
 const SAVE_DELAY = 400;
 const MAX_SAVE_DELAY = 2000;
@@ -34,7 +35,7 @@ export function useNotesDraft(review) {
     return () => subscription.remove();
   }, [scheduleSave]);
 
-  usePreventRemove(!isSaved, async ({ data }) => {
+  useLeaveGuard(!isSaved, async () => {
     scheduleSave.cancel();
     const failure = await saveNotes(draft);
     const canLeave =
@@ -47,9 +48,7 @@ export function useNotesDraft(review) {
         confirmLabel: text.notes.leave,
         cancelLabel: text.notes.stay,
       }));
-    if (canLeave && navigation.isFocused()) {
-      navigation.dispatch(data.action);
-    }
+    return canLeave && navigation.isFocused();
   });
 
   function editNotes(notes) {

@@ -45,6 +45,8 @@ export function useSettingsForm(review, source) {
     keepPercent: parseKeepPercentField(keepPercentText).error,
   };
 
+  const change = classifySettingsChange(review, settings);
+
   return {
     settings,
     regionTexts,
@@ -52,7 +54,8 @@ export function useSettingsForm(review, source) {
     errors,
     isRegionValid: parsedRegion.region !== null,
     isValid: !Object.values(errors).some(Boolean),
-    change: classifySettingsChange(review, settings),
+    change,
+    resetsDecisions: change === 'rescore' || change === 'reselect',
     updateSettings,
     setRegion,
     editRegionField,

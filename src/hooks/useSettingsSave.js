@@ -1,8 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { text } from '../i18n';
 import { useServices, useSheetStore } from './useAppState';
 import { useExclusiveAction } from './useExclusiveAction';
+import { useLeaveGuard } from './useLeaveGuard';
 import { usePaidFeatures } from './usePaidFeatures';
 import { useRescoreConfirmation } from './useRescoreConfirmation';
 
@@ -15,23 +16,21 @@ export function useSettingsSave(review, source, { settings, change, isValid }) {
   const openSheet = useSheetStore(state => state.openSheet);
   const isSavedRef = useRef(false);
 
-  usePreventRemove(change !== 'none' || !isValid, async ({ data }) => {
-    const canLeave =
+  useLeaveGuard(
+    change !== 'none' || !isValid,
+    () =>
       isSavedRef.current ||
       // A finished rescore closes this screen from the Analysis screen above it.
       !navigation.isFocused() ||
-      (await openSheet('confirmation', {
+      openSheet('confirmation', {
         icon: 'arrow-undo-outline',
         tone: 'danger',
         title: text.settings.discardTitle,
         message: text.settings.discardMessage,
         confirmLabel: text.settings.discard,
         cancelLabel: text.settings.keepEditing,
-      }));
-    if (canLeave) {
-      navigation.dispatch(data.action);
-    }
-  });
+      }),
+  );
 
   const [saveSettings] = useExclusiveAction(async () => {
     const isConfirmed =

@@ -86,11 +86,7 @@ export function SettingsScreen({ route }) {
       </ScrollBody>
       <Footer hasDivider>
         <Button
-          title={
-            ['rescore', 'reselect'].includes(change)
-              ? text.settings.saveAndRescore
-              : text.common.save
-          }
+          title={form.resetsDecisions ? text.settings.saveAndRescore : text.common.save}
           isLocked={isLocked && isPaidRegionChange(review, source, settings.region)}
           disabled={!form.isValid || change === 'none'}
           onPress={saveSettings}

@@ -5,6 +5,7 @@ import { buildHeader } from '../core/ser/header';
 import { computeFileSize } from '../core/ser/layout';
 import { buildTrailer } from '../core/ser/timestamps';
 import { convertToBinaryString } from '../utils/binary';
+import { yieldToEventLoop } from '../utils/eventLoop';
 
 export const SAMPLE_FILE_NAME = 'Synthetic Moon.ser';
 export const SAMPLE_SIZE_BYTES = computeFileSize({ ...SAMPLE_HEADER, hasTimestamps: true });
@@ -17,7 +18,7 @@ async function runInTimeSlices(generator) {
   let step = generator.next();
   while (!step.done) {
     if (Date.now() - sliceStart >= TIME_SLICE_MS) {
-      await new Promise(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStart = Date.now();
     }
     step = generator.next();

@@ -14,7 +14,7 @@ export function CompareControls({
   onStep,
   onToggle,
 }) {
-  const { isWide, isShort } = useLayout();
+  const { isWide, isTablet } = useLayout();
   const { index, keep } = frameResult;
   const renderStepButton = (icon, label, frameIndex) => (
     <IconButton
@@ -45,7 +45,7 @@ export function CompareControls({
 
   return (
     <View style={styles.controls}>
-      {isWide && !isShort && hintText}
+      {isTablet && hintText}
       <View style={isWide ? styles.wideGroups : styles.groups}>
         <View style={[styles.row, isWide && styles.group]}>
           {renderZoomButton('scan-outline', text.compare.region, onShowRegion)}

@@ -22,8 +22,7 @@ const TABLET_CHART_HEIGHT = 120;
 
 export function ContactSheet({ review, source, selection }) {
   const navigation = useNavigation();
-  const { isWide, isShort } = useLayout();
-  const isTablet = isWide && !isShort;
+  const { isWide, isShort, isTablet } = useLayout();
   const { filter, order, pageIndex, setFilter, setPageIndex } = useBrowseStore(state => state);
   const { isLocked, requestCompare } = usePaidFeatures();
   const toggleFrame = useFrameToggle(review.id);

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { listContactFrames } from '../../core/export/contactFrames';
 import {
   computeOutputSize,
@@ -44,7 +45,7 @@ export function ExportView({ review, source, selection }) {
   const [shareFile] = useExclusiveAction((fileName, anchor) =>
     exports.shareExportFile(review.id, fileName, anchor),
   );
-  const frames = listContactFrames(selection);
+  const frames = useMemo(() => listContactFrames(selection), [selection]);
   const blocker = findExportBlocker(source, review);
   const status = getStatus(build, blocker);
   useDoubleTapGuard(status);

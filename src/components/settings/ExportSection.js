@@ -9,9 +9,13 @@ import { text } from '../../i18n';
 import { formatBytes } from '../../utils/format';
 import { ListCard, Notice, Section, SwitchRow, ValueRow } from '../ui';
 
-export function ExportSection({ review, source, form: { settings, change, updateSettings } }) {
+export function ExportSection({
+  review,
+  source,
+  form: { settings, resetsDecisions, updateSettings },
+}) {
   const labels = text.settings;
-  const keptCount = ['rescore', 'reselect'].includes(change)
+  const keptCount = resetsDecisions
     ? computeKeepCount(source.frameCount, settings.keepPercent)
     : review.keptCount;
   const computeSize = cropExport =>

@@ -41,8 +41,7 @@ function useAndroidBackButton(onPress) {
  */
 export function Sheet({ onDismiss, holdsInput = false, children }) {
   const insets = useSafeAreaInsets();
-  const { isWide, isShort } = useLayout();
-  const isDialog = isWide && !isShort;
+  const { isTablet: isDialog, isShort } = useLayout();
   const onLightDismiss = holdsInput ? undefined : onDismiss;
   useAndroidBackButton(onDismiss);
   useEffect(() => {

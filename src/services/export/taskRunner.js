@@ -1,7 +1,5 @@
 import { throwIfAborted } from '../../utils/errors';
-
-/** Lets the screen draw and handle a tap on Cancel. A promise or setImmediate would not. */
-const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
+import { yieldToEventLoop } from '../../utils/eventLoop';
 
 /** Wraps `onProgress` for work that makes no native calls, and so would otherwise never yield. */
 export function addYield(onProgress) {
